@@ -48,10 +48,10 @@ export const MOTION_DIMENSIONS = {
     openingPair: ['minute-per-kilometer', 'minute-per-mile'],
     rejectsNegativeAmounts: true,
     units: {
+      'second-per-400-meter': { reciprocalFactor: 'second / 400 meter' },
       'minute-per-mile': { reciprocalFactor: 'minute / mile' },
       'minute-per-kilometer': { reciprocalFactor: 'minute / kilometer' },
       'minute-per-500-meter': { reciprocalFactor: 'minute / 500 meter' },
-      'second-per-400-meter': { reciprocalFactor: 'second / 400 meter' },
       'minute-per-100-meter': { reciprocalFactor: 'minute / 100 meter' },
       'minute-per-100-yard': { reciprocalFactor: 'minute / 100 yard' },
     },
