@@ -19,6 +19,8 @@ const FORMAT_OPTIONS = {
 type FormatName = keyof typeof FORMAT_OPTIONS;
 export type DateStyle = Exclude<FormatName, 'time'>;
 
+export const DATE_STYLES = Object.keys(FORMAT_OPTIONS).filter((name) => name !== 'time') as DateStyle[];
+
 const GREGORIAN_CYCLE_YEARS = 400;
 
 const getDateTimeFormat = memoize((locale: string) =>

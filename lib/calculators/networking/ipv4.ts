@@ -1,0 +1,57 @@
+import ipaddr from 'ipaddr.js';
+import { normalizeCharacters } from '@/lib/numbers/normalize-characters';
+import { acceptValue, mapParseResult, rejectValue, type ParseResult } from '../inputs';
+
+// An address is an unsigned number. Arithmetic replaces JavaScript's bit operators, which are signed.
+
+export const ADDRESS_BIT_COUNT = 32;
+
+export type Ipv4Network = { address: number; prefixLength: number };
+
+export function getBlockSize(prefixLength: number): number {
+  return 2 ** (ADDRESS_BIT_COUNT - prefixLength);
+}
+
+export function getNetworkAddress({ address, prefixLength }: Ipv4Network): number {
+  return address - (address % getBlockSize(prefixLength));
+}
+
+export function formatIpv4Address(address: number): string {
+  return [24, 16, 8, 0].map((shift) => Math.floor(address / 2 ** shift) % 256).join('.');
+}
+
+export function formatCidr(network: Ipv4Network): string {
+  return `${formatIpv4Address(getNetworkAddress(network))}/${network.prefixLength}`;
+}
+
+export function parseIpv4Address(typedText: string): ParseResult<number> {
+  const text = normalizeCharacters(typedText);
+  // This check comes first because ipaddr.js also accepts octal, hexadecimal and shortened addresses.
+  if (!ipaddr.IPv4.isValidFourPartDecimal(text)) {
+    return rejectValue(/^(\d+\.){3}\d+$/.test(text) && /\b0\d/.test(text) ? 'leadingZero' : 'invalidAddress');
+  }
+  return acceptValue(ipaddr.IPv4.parse(text).octets.reduce((address, octet) => address * 256 + octet));
+}
+
+function parsePrefixLength(text: string, hasSlash: boolean): ParseResult<number> {
+  if (text.includes('.')) {
+    const prefixLength = ipaddr.IPv4.isValidFourPartDecimal(text)
+      ? ipaddr.IPv4.parse(text).prefixLengthFromSubnetMask()
+      : null;
+    return prefixLength === null ? rejectValue('invalidMask') : acceptValue(prefixLength);
+  }
+  if (!hasSlash || text === '') return rejectValue('missingPrefix');
+  const isInRange = /^\d{1,2}$/.test(text) && Number(text) <= ADDRESS_BIT_COUNT;
+  return isInRange ? acceptValue(Number(text)) : rejectValue('invalidPrefix');
+}
+
+/** Reads "address/prefix", "address/mask" or "address mask". Host bits are kept. */
+export function parseIpv4Network(typedText: string): ParseResult<Ipv4Network> {
+  const text = normalizeCharacters(typedText);
+  const [, addressText = '', slash, prefixText = ''] = /^([^ /]*) ?(\/)? ?(.*)$/s.exec(text) ?? [];
+  return mapParseResult(parseIpv4Address(addressText), (address) =>
+    mapParseResult(parsePrefixLength(prefixText, slash !== undefined), (prefixLength) =>
+      acceptValue({ address, prefixLength }),
+    ),
+  );
+}

@@ -1,0 +1,3 @@
+import type { CalculatorEntry } from '../define-calculator';
+
+export const TRAVEL_CALCULATORS: Record<string, CalculatorEntry> = {};

@@ -1,0 +1,142 @@
+import type { i18n as I18n } from 'i18next';
+import { formatDate, formatTime } from '@/lib/dates/format-date';
+import { Decimal } from '@/lib/numbers/decimal';
+import { formatMoney, formatNumber, localizeDecimalSeparator } from '@/lib/numbers/format-number';
+import { NO_BREAK_SPACE } from '@/lib/numbers/number-symbols';
+import type { DisplayText, DurationOutput, Message, NumberOutput, OutputValue } from './display-text';
+import { formatClockDuration, splitIntoHoursAndMinutes, splitIntoLargestUnits } from './split-duration';
+
+/** A run of formatted text; a large value draws its unit runs smaller. */
+export type TextSegment = { text: string; isUnit: boolean };
+
+/** Turns locale-neutral values into text. Screens, cards, History and the exports all use it. */
+export type Formatter = {
+  locale: string;
+  currencyCode: string;
+  formatText: (text: DisplayText) => string;
+  formatSegments: (text: DisplayText) => TextSegment[];
+  /** Resolves `key` as a Message does. */
+  translate: (key: string) => string;
+  hasTranslation: (key: string, count?: number) => boolean;
+};
+
+type FormatterOptions = {
+  i18n: I18n;
+  locale: string;
+  currencyCode: string;
+  /** Tried in order before calculator.json, such as "finance:loan-payment.". */
+  keyPrefixes?: string[];
+};
+
+const createValueSegment = (text: string): TextSegment => ({ text, isUnit: false });
+
+/** "6%" is written without a space in these languages, and "30°" in all. */
+const LANGUAGES_WITHOUT_PERCENT_SPACE = ['en', 'it', 'ja', 'pt'];
+const ATTACHED_SYMBOL_PATTERN = /^[°′″]$/;
+
+export function createFormatter(options: FormatterOptions): Formatter {
+  const { i18n, locale, currencyCode, keyPrefixes = [] } = options;
+
+  function getCandidateKeys(key: string): string[] {
+    return key.includes(':') ? [key] : [...keyPrefixes, 'calculator:'].map((prefix) => prefix + key);
+  }
+
+  function formatMessage({ key, parameters = {} }: Omit<Message, 'type'>): string {
+    const replace = Object.fromEntries(
+      Object.entries(parameters).map(([name, value]) => [
+        name,
+        typeof value === 'object' ? formatText(value) : value,
+      ]),
+    );
+    const count = typeof parameters.count === 'number' ? parameters.count : undefined;
+    // A stored result can name a unit or verdict that this version lacks; its id is the last resort.
+    const defaultValue = key.slice(key.lastIndexOf('.') + 1);
+    return i18n.t(getCandidateKeys(key), { count, replace, defaultValue });
+  }
+
+  function formatNumberSegments(output: NumberOutput): TextSegment[] {
+    const text = formatNumber(output.value, locale, output);
+    const isPositive = !text.startsWith('−') && /[1-9]/.test(text);
+    const value = createValueSegment(output.isSigned && isPositive ? `+${text}` : text);
+    if (output.unit === undefined) return [value];
+
+    const symbol = formatMessage({ key: `units:symbols.${output.unit}` });
+    const isAttached =
+      ATTACHED_SYMBOL_PATTERN.test(symbol) ||
+      (output.unit === 'percent' && LANGUAGES_WITHOUT_PERCENT_SPACE.includes(i18n.language));
+    return [value, isAttached ? createValueSegment(symbol) : { text: NO_BREAK_SPACE + symbol, isUnit: true }];
+  }
+
+  function formatDurationSegments({ value, format, isSigned }: DurationOutput): TextSegment[] {
+    const seconds = new Decimal(value);
+    const positiveSign = isSigned && !seconds.isZero() ? '+' : '';
+    const sign = createValueSegment(seconds.lessThan(0) ? '−' : positiveSign);
+    if (format === 'clock') return [sign, createValueSegment(formatClockDuration(seconds.abs()))];
+    const splitDuration = format === 'hoursMinutes' ? splitIntoHoursAndMinutes : splitIntoLargestUnits;
+    return [sign, ...formatSegments({ type: 'list', items: splitDuration(seconds.abs()), separator: ' ' })];
+  }
+
+  function formatValueSegments(output: OutputValue): TextSegment[] {
+    switch (output.type) {
+      case 'number':
+        return formatNumberSegments(output);
+      case 'duration':
+        return formatDurationSegments(output);
+      case 'money': {
+        const hasPrecision = output.maxFractionDigits !== undefined || output.significantDigits !== undefined;
+        const precision = hasPrecision ? output : { fractionDigits: output.fractionDigits ?? 2 };
+        return [
+          createValueSegment(
+            formatMoney(output.value, locale, output.currencyCode ?? currencyCode, precision),
+          ),
+        ];
+      }
+      case 'date':
+        return [createValueSegment(formatDate(output.value, locale, output.style))];
+      case 'time':
+        return [createValueSegment(formatTime(output.value, locale))];
+      case 'text':
+        return [
+          createValueSegment(
+            output.hasDecimalPoints ? localizeDecimalSeparator(output.value, locale) : output.value,
+          ),
+        ];
+      case 'verdict':
+        return [createValueSegment(formatMessage({ key: `verdicts.${output.value}` }))];
+    }
+  }
+
+  function formatSegments(text: DisplayText): TextSegment[] {
+    if (text.type === 'message') return [createValueSegment(formatMessage(text))];
+    if (text.type === 'list') {
+      return text.items.flatMap((item, index) =>
+        index === 0 ? formatSegments(item) : [createValueSegment(text.separator), ...formatSegments(item)],
+      );
+    }
+    if (text.display) return formatSegments(text.display);
+
+    const segments = formatValueSegments(text);
+    if (text.unitLabel === undefined) return segments;
+    const count = Math.abs(Number(text.value));
+    const label = formatMessage({
+      key: `unitLabels.${text.unitLabel}`,
+      parameters: Number.isFinite(count) ? { count } : {},
+    });
+    return [...segments, { text: ` ${label}`, isUnit: true }];
+  }
+
+  function formatText(text: DisplayText): string {
+    return formatSegments(text)
+      .map((segment) => segment.text)
+      .join('');
+  }
+
+  return {
+    locale,
+    currencyCode,
+    formatText,
+    formatSegments,
+    translate: (key) => formatMessage({ key }),
+    hasTranslation: (key, count) => i18n.exists(getCandidateKeys(key), { count }),
+  };
+}
