@@ -63,12 +63,12 @@ const gasMark: Formula = {
 const beaufort: Formula = {
   convertToBase(force) {
     if (!isInRange(force, BEAUFORT_RANGE)) return createRangeFailure(BEAUFORT_RANGE);
-    const speed = convertFractionToDecimal(force.pow(3)).sqrt().times(BEAUFORT_COEFFICIENT);
+    const speed = convertFractionToDecimal(force).pow(3).sqrt().times(BEAUFORT_COEFFICIENT);
     return createSuccess(convertDecimalToFraction(speed));
   },
   convertFromBase(metersPerSecond) {
     const force = roundResult(
-      convertFractionToDecimal(metersPerSecond.div(BEAUFORT_COEFFICIENT).pow(2)).cbrt(),
+      convertFractionToDecimal(metersPerSecond.div(BEAUFORT_COEFFICIENT)).pow(2).cbrt(),
     );
     return isInRange(force, BEAUFORT_RANGE) ? createSuccess(force) : createRangeFailure(BEAUFORT_RANGE);
   },
