@@ -1,0 +1,55 @@
+import {
+  formatUtcOffset,
+  getZonedInstant,
+  getZonedLocalTime,
+  MINUTES_PER_DAY,
+  type ZonedInstant,
+} from '@/lib/dates/time-zones';
+import { createTextOutput, createTimeOutput } from '@/lib/text/outputs';
+import type { DayPeriod, DayStrips, HourCell } from './diagrams';
+import { describeZone } from './local-time-inputs';
+
+const WAKING_HOURS = { start: 6, end: 22 };
+const WORKING_HOURS = { start: 9, end: 17 };
+const MINUTES_PER_LABEL = 360;
+
+function classifyHour(hour: number): DayPeriod {
+  if (hour >= WORKING_HOURS.start && hour < WORKING_HOURS.end) return 'working';
+  return hour >= WAKING_HOURS.start && hour < WAKING_HOURS.end ? 'day' : 'night';
+}
+
+/** Reads the zone's clock for each cell, so that a clock change within the 24 hours is drawn. */
+function listHourCells(zoneId: string, startEpochMinutes: number): HourCell[] {
+  const cells: HourCell[] = [];
+  let elapsedMinutes = 0;
+  while (elapsedMinutes < MINUTES_PER_DAY) {
+    const { minuteOfDay } = getZonedLocalTime(getZonedInstant(zoneId, startEpochMinutes + elapsedMinutes));
+    const endMinutes = Math.min(elapsedMinutes + 60 - (minuteOfDay % 60), MINUTES_PER_DAY);
+    cells.push({
+      start: elapsedMinutes / MINUTES_PER_DAY,
+      end: endMinutes / MINUTES_PER_DAY,
+      period: classifyHour(Math.floor(minuteOfDay / 60)),
+      label: minuteOfDay % MINUTES_PER_LABEL === 0 ? createTimeOutput(minuteOfDay) : undefined,
+    });
+    elapsedMinutes = endMinutes;
+  }
+  return cells;
+}
+
+/** Returns the same 24 hours in each zone, from midnight in the zone of `chosenInstant`. */
+export function createDayStrips(chosenInstant: ZonedInstant, zoneIds: string[]): DayStrips {
+  const { minuteOfDay } = getZonedLocalTime(chosenInstant);
+  return {
+    type: 'dayStrips',
+    position: minuteOfDay / MINUTES_PER_DAY,
+    strips: zoneIds.map((zoneId) => {
+      const instant = getZonedInstant(zoneId, chosenInstant.epochMinutes);
+      return {
+        city: describeZone(zoneId),
+        offsetText: createTextOutput(formatUtcOffset(instant.offsetMinutes)),
+        timeText: createTimeOutput(getZonedLocalTime(instant).minuteOfDay),
+        cells: listHourCells(zoneId, chosenInstant.epochMinutes - minuteOfDay),
+      };
+    }),
+  };
+}
