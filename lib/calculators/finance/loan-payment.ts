@@ -1,7 +1,6 @@
 import { roundToCents, ZERO, type Decimal } from '@/lib/numbers/decimal';
 import { createMessage } from '@/lib/text/display-text';
 import { createIntegerOutput, createMoneyOutput, createPercentOutput } from '@/lib/text/outputs';
-import type { Donut } from '../charts';
 import { createFieldError, createNote, defineCalculator } from '../define-calculator';
 import {
   buildSchedule,
@@ -11,29 +10,8 @@ import {
   getNominalMonthlyRate,
   type Schedule,
 } from '../formulas/amortization';
+import { createCostDonut } from '../formulas/money-charts';
 import { defineIntegerInput, defineMoneyInput, defineOptionalInput, definePercentInput } from '../inputs';
-
-function createCostDonut({ totalPaid, totalInterest }: Schedule): Donut {
-  const principal = totalPaid.minus(totalInterest);
-  return {
-    type: 'donut',
-    slices: [
-      {
-        label: createMessage('schedule.principal'),
-        color: 'accent',
-        value: principal.toNumber(),
-        valueText: createMoneyOutput(principal),
-      },
-      {
-        label: createMessage('schedule.interest'),
-        color: 'amber',
-        value: totalInterest.toNumber(),
-        valueText: createMoneyOutput(totalInterest),
-      },
-    ],
-    total: { label: createMessage('labels.total'), valueText: createMoneyOutput(totalPaid) },
-  };
-}
 
 export const loanPayment = defineCalculator({
   inputs: {

@@ -2,6 +2,7 @@ import { convertDecimalToFraction, Decimal, roundToCents } from '@/lib/numbers/d
 import { createMessage } from '@/lib/text/display-text';
 import { createIntegerOutput, createMoneyOutput } from '@/lib/text/outputs';
 import type { Table, TableRow } from '../charts';
+import { NEGLIGIBLE_RATE } from './compound-growth';
 
 /** One month of a schedule. Amounts are whole cents: BigInt keeps 600 exact rows within a frame. */
 export type Installment = { interestCents: bigint; paymentCents: bigint; balanceCents: bigint };
@@ -22,7 +23,7 @@ type ScheduleTerms = {
   getPaymentCents: (interestCents: bigint, balanceCents: bigint) => bigint;
 };
 
-const MONTHS_PER_YEAR = 12;
+export const MONTHS_PER_YEAR = 12;
 /** Half of the 9th decimal of a currency unit is 1/20,000,000 of a cent; see removeRoundingError. */
 const ROUNDING_TOLERANCE_DIVISOR = 20_000_000n;
 
@@ -53,8 +54,7 @@ export function calculateAnnuityPayment(
   monthlyRate: Decimal,
   monthCount: number,
 ): Decimal {
-  // Below this rate, 1 − (1 + r)^−n loses its digits, and the interest is far below a cent.
-  if (monthlyRate.lessThan('1e-20')) return principal.dividedBy(monthCount);
+  if (monthlyRate.lessThan(NEGLIGIBLE_RATE)) return principal.dividedBy(monthCount);
   const growth = monthlyRate.plus(1).pow(monthCount);
   return principal.times(monthlyRate).times(growth).dividedBy(growth.minus(1));
 }
