@@ -1,5 +1,7 @@
 import ipaddr from 'ipaddr.js';
 import { normalizeCharacters } from '@/lib/numbers/normalize-characters';
+import type { TextOutput } from '@/lib/text/display-text';
+import { createTextOutput } from '@/lib/text/outputs';
 import { acceptValue, mapParseResult, rejectValue, type ParseResult } from '../inputs';
 
 // An address is an unsigned number. Arithmetic replaces JavaScript's bit operators, which are signed.
@@ -7,6 +9,8 @@ import { acceptValue, mapParseResult, rejectValue, type ParseResult } from '../i
 export const ADDRESS_BIT_COUNT = 32;
 
 export type Ipv4Network = { address: number; prefixLength: number };
+
+type HostRange = { firstHost: number; lastHost: number; hostCount: number; broadcastAddress?: number };
 
 export function getBlockSize(prefixLength: number): number {
   return 2 ** (ADDRESS_BIT_COUNT - prefixLength);
@@ -16,12 +20,34 @@ export function getNetworkAddress({ address, prefixLength }: Ipv4Network): numbe
   return address - (address % getBlockSize(prefixLength));
 }
 
+export function getLastAddress(network: Ipv4Network): number {
+  return getNetworkAddress(network) + getBlockSize(network.prefixLength) - 1;
+}
+
+export function getHostRange(network: Ipv4Network): HostRange {
+  const addressCount = getBlockSize(network.prefixLength);
+  const firstAddress = getNetworkAddress(network);
+  const lastAddress = getLastAddress(network);
+  // A /31 or /32 has no network and broadcast address to set aside (RFC 3021).
+  if (addressCount <= 2) return { firstHost: firstAddress, lastHost: lastAddress, hostCount: addressCount };
+  return {
+    firstHost: firstAddress + 1,
+    lastHost: lastAddress - 1,
+    hostCount: addressCount - 2,
+    broadcastAddress: lastAddress,
+  };
+}
+
 export function formatIpv4Address(address: number): string {
   return [24, 16, 8, 0].map((shift) => Math.floor(address / 2 ** shift) % 256).join('.');
 }
 
 export function formatCidr(network: Ipv4Network): string {
   return `${formatIpv4Address(getNetworkAddress(network))}/${network.prefixLength}`;
+}
+
+export function createAddressOutput(address: number): TextOutput {
+  return createTextOutput(formatIpv4Address(address));
 }
 
 export function parseIpv4Address(typedText: string): ParseResult<number> {

@@ -1,15 +1,16 @@
 import ipaddr from 'ipaddr.js';
-import { createMessage, createTextList, type TextOutput } from '@/lib/text/display-text';
+import { createMessage, createTextList } from '@/lib/text/display-text';
 import { createIntegerOutput, createTextOutput, createVerdictOutput } from '@/lib/text/outputs';
 import type { BitGrid } from '../charts';
 import { defineCalculator } from '../define-calculator';
 import { defineTextInput } from '../inputs';
 import {
   ADDRESS_BIT_COUNT,
+  createAddressOutput,
   formatCidr,
   formatIpv4Address,
   getBlockSize,
-  getNetworkAddress,
+  getHostRange,
   parseIpv4Network,
   type Ipv4Network,
 } from './ipv4';
@@ -33,10 +34,6 @@ function classifyAddress(address: number): string {
     ranges.some((range) => parsedAddress.match(ipaddr.IPv4.parseCIDR(range))),
   );
   return match?.[0] ?? 'public';
-}
-
-function createAddressOutput(address: number): TextOutput {
-  return createTextOutput(formatIpv4Address(address));
 }
 
 function createAddressGrid({ address, prefixLength }: Ipv4Network): BitGrid {
@@ -65,22 +62,18 @@ export const subnet = defineCalculator({
   },
   compute({ address: network }) {
     const addressCount = getBlockSize(network.prefixLength);
-    const firstAddress = getNetworkAddress(network);
-    const lastAddress = firstAddress + addressCount - 1;
-    // A /31 or /32 has no network and broadcast address to set aside (RFC 3021).
-    const hasBroadcast = addressCount > 2;
-    const reservedPerEnd = hasBroadcast ? 1 : 0;
+    const { firstHost, lastHost, hostCount, broadcastAddress } = getHostRange(network);
     const networkCidr = createTextOutput(formatCidr(network));
     const addressType = createVerdictOutput(classifyAddress(network.address));
 
     return {
       primaryKey: 'usableHostCount',
       outputs: {
-        usableHostCount: createIntegerOutput(addressCount - 2 * reservedPerEnd, { unitLabel: 'hosts' }),
+        usableHostCount: createIntegerOutput(hostCount, { unitLabel: 'hosts' }),
         networkCidr,
-        firstHost: createAddressOutput(firstAddress + reservedPerEnd),
-        lastHost: createAddressOutput(lastAddress - reservedPerEnd),
-        broadcastAddress: hasBroadcast ? createAddressOutput(lastAddress) : undefined,
+        firstHost: createAddressOutput(firstHost),
+        lastHost: createAddressOutput(lastHost),
+        broadcastAddress: broadcastAddress === undefined ? undefined : createAddressOutput(broadcastAddress),
         subnetMask: createAddressOutput(getBlockSize(0) - addressCount),
         wildcardMask: createAddressOutput(addressCount - 1),
         addressCount: createIntegerOutput(addressCount),

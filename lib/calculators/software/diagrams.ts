@@ -1,1 +1,27 @@
-export type SoftwareDiagram = never;
+import type { DisplayText } from '@/lib/text/display-text';
+
+export type InstantTableDiagram = {
+  type: 'instantTable';
+  /** Milliseconds since 1970-01-01T00:00:00Z. */
+  instant: number;
+  offsetMinutes?: number;
+};
+
+export type ContrastPreviewDiagram = {
+  type: 'contrastPreview';
+  /** Opaque CSS colors. */
+  foregroundColor: string;
+  backgroundColor: string;
+  levels: Record<'normalTextLevel' | 'largeTextLevel' | 'nonTextLevel', 'fail' | 'aa' | 'aaa'>;
+};
+
+export type PixelSize = { width: number; height: number };
+
+export type AspectRatioDiagram = {
+  type: 'aspectRatio';
+  size: PixelSize;
+  ratioText: DisplayText;
+  targetBox?: PixelSize;
+};
+
+export type SoftwareDiagram = InstantTableDiagram | ContrastPreviewDiagram | AspectRatioDiagram;
