@@ -37,23 +37,6 @@ export type DigitColor = (typeof DIGIT_COLORS)[number];
 export type BandColor = (typeof MULTIPLIER_COLORS)[number];
 export type ToleranceColor = keyof typeof TOLERANCE_PERCENTS;
 
-/** The paint on a resistor, which is the same in both color schemes. */
-export const BAND_FILLS: Record<BandColor, string> = {
-  pink: '#F9A8D4',
-  silver: '#CBD0D8',
-  gold: '#C9A227',
-  black: '#111111',
-  brown: '#7B4420',
-  red: '#DC2626',
-  orange: '#F97316',
-  yellow: '#FDE021',
-  green: '#16A34A',
-  blue: '#2563EB',
-  violet: '#8B3DDB',
-  gray: '#80858F',
-  white: '#FFFFFF',
-};
-
 export function getMultiplier(color: BandColor): Decimal {
   return Decimal.pow(10, MULTIPLIER_COLORS.indexOf(color) + MIN_EXPONENT);
 }

@@ -10,8 +10,6 @@ export type OhmsLawCircuit = {
   formulas: Partial<Record<OhmsLawQuantity, string>>;
 };
 
-export type ResistorBands = { type: 'resistorBands'; bandColors: BandColor[] };
-
 export type DividerCircuit = {
   type: 'dividerCircuit';
   inputVoltage: DisplayText;
@@ -37,8 +35,8 @@ export type NetworkCircuit = {
   type: 'networkCircuit';
   connection: 'series' | 'parallel';
   resistances: DisplayText[];
+  totalResistance: DisplayText;
   supplyVoltage?: DisplayText;
 };
 
-export type ElectronicsDiagram =
-  OhmsLawCircuit | ResistorBands | DividerCircuit | LedCircuit | NetworkCircuit;
+export type ElectronicsDiagram = OhmsLawCircuit | DividerCircuit | LedCircuit | NetworkCircuit;

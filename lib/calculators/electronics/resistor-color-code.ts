@@ -10,7 +10,6 @@ import { createFieldError, createNote, defineCalculator, type Calculation } from
 import { defineChoiceInput, defineModeInput, defineQuantityInput } from '../inputs';
 import type { ChoiceInput, FieldOptions } from '../inputs/input';
 import {
-  BAND_FILLS,
   decodeResistance,
   DIGIT_COLORS,
   encodeResistance,
@@ -37,7 +36,6 @@ function defineBandInput<Color extends BandColor>({
 }): ChoiceInput<Color> {
   return defineChoiceInput({
     ...settings,
-    getOptionColor: (color) => BAND_FILLS[color as Color],
     getOptionDetail: (color) => describeColor(color as Color),
   });
 }
@@ -77,7 +75,6 @@ function describeResistor(
     cardDetail: colorNames,
     detailKeys: ['minimumResistance', 'maximumResistance'],
     notes: toleranceColor === 'gray' ? [createNote('info', 'grayTolerance')] : [],
-    getVisuals: () => [{ type: 'resistorBands', bandColors }],
   };
 }
 

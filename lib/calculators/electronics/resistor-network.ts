@@ -57,15 +57,17 @@ export const resistorNetwork = defineCalculator({
     const resistances = resistors.map((resistor) => resistor.resistance);
     const isSeries = connection === 'series';
     const totalOhms = isSeries ? sumDecimals(resistances) : combineInParallel(resistances);
+    const equivalentResistance = createPrefixedOutput(totalOhms, 'ohm');
     const createCircuit = (): NetworkCircuit => ({
       type: 'networkCircuit',
       connection,
       resistances: resistances.map((ohms) => createPrefixedOutput(ohms, 'ohm')),
+      totalResistance: equivalentResistance,
       supplyVoltage: supplyVoltage && createPrefixedOutput(supplyVoltage, 'volt'),
     });
     const calculation = {
       primaryKey: 'equivalentResistance',
-      outputs: { equivalentResistance: createPrefixedOutput(totalOhms, 'ohm') },
+      outputs: { equivalentResistance },
       summary: createMessage(isSeries ? 'labels.inSeries' : 'labels.inParallel', {
         count: resistances.length,
       }),

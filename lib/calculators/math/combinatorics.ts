@@ -28,7 +28,7 @@ const RULES = {
     formula: '(n + r − 1)! / (r! (n − 1)!)',
     countOutcomes: (n, r) => countCombinations(n + r - 1, r),
   },
-  permutationsWithRepetition: { formula: 'n^r', countOutcomes: (n, r) => multiplyTerms(r, () => n) },
+  permutationsWithRepetition: { formula: 'nʳ', countOutcomes: (n, r) => multiplyTerms(r, () => n) },
 } satisfies Record<string, CountingRule>;
 
 function selectRuleId(isOrdered: boolean, allowsRepetition: boolean): keyof typeof RULES {

@@ -8,16 +8,12 @@ export type DivisionLadder = {
   steps: { dividend: DisplayText; factor?: DisplayText }[];
 };
 
-/** `position` runs from 0 at the minimum to 1 at the maximum. */
-export type BoxPlotMark = { position: number; valueText: DisplayText };
-
+/** Positions run from 0 at the minimum to 1 at the maximum. */
 export type BoxPlot = {
   type: 'boxPlot';
-  minimum: BoxPlotMark;
-  firstQuartile: BoxPlotMark;
-  median: BoxPlotMark;
-  thirdQuartile: BoxPlotMark;
-  maximum: BoxPlotMark;
+  values: Record<'minimum' | 'median' | 'maximum', DisplayText>;
+  quartilePositions: [number, number];
+  medianPosition: number;
   meanPosition: number;
   /** The extreme values that are not outliers. */
   whiskerPositions: [number, number];

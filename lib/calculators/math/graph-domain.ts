@@ -23,7 +23,7 @@ export function createDomain(coordinates: number[]): Domain {
 }
 
 /** Whether all coordinates fit in a double, which a coefficient such as 1e-400 can prevent. */
-export function isDrawable({ series, markers = [] }: LineChart): boolean {
+export function isDrawable({ series, markers = [], yAxis }: LineChart): boolean {
   const points = [...series.flatMap((line) => line.points), ...markers];
-  return points.every(({ x, y }) => Number.isFinite(x) && Number.isFinite(y));
+  return [...points.flatMap(({ x, y }) => [x, y]), ...(yAxis.domain ?? [])].every(Number.isFinite);
 }

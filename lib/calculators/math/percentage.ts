@@ -6,12 +6,12 @@ import { defineModeInput, defineNumberInput, definePercentInput } from '../input
 import type { ModeValue } from '../inputs/choice-input';
 import { createOperandText, createResultOutput } from './math-outputs';
 
-const RANGE = { min: -1e15, max: 1e15 };
-const percent = definePercentInput({ ...RANGE, example: 15 });
-const baseValue = defineNumberInput({ ...RANGE, example: 200 });
-const partValue = defineNumberInput({ ...RANGE, example: 30 });
-const oldValue = defineNumberInput({ ...RANGE, example: 80 });
-const newValue = defineNumberInput({ ...RANGE, example: 100 });
+const FIELD_OPTIONS = { min: -1e15, max: 1e15, isHalfWidth: true };
+const percent = definePercentInput({ ...FIELD_OPTIONS, example: 15 });
+const baseValue = defineNumberInput({ ...FIELD_OPTIONS, example: 200 });
+const partValue = defineNumberInput({ ...FIELD_OPTIONS, example: 30 });
+const oldValue = defineNumberInput({ ...FIELD_OPTIONS, example: 80 });
+const newValue = defineNumberInput({ ...FIELD_OPTIONS, example: 100 });
 
 const MODES = {
   percentOf: { percent, baseValue },

@@ -6,9 +6,9 @@ import { convertToCoordinate, createDomain } from './graph-domain';
 export type Coefficients = { a: Fraction; b: Fraction; c: Fraction };
 
 const STEP_COUNT = 60;
+const Y_MARGIN_SHARE = 0.1;
 
 function createGraph(points: ChartPoint[], roots: number[], vertex?: ChartPoint): LineChart {
-  const xAxisPoints = [points[0], points[points.length - 1]].map(({ x }) => ({ x, y: 0 }));
   const rootMarkers = [...new Set(roots)].map((x) => ({
     x,
     y: 0,
@@ -18,14 +18,15 @@ function createGraph(points: ChartPoint[], roots: number[], vertex?: ChartPoint)
   const vertexMarkers = vertex
     ? [{ ...vertex, label: createMessage('labels.vertex'), color: 'amber' as const }]
     : [];
+  const heights = points.map((point) => point.y);
+  const [minY, maxY] = [Math.min(0, ...heights), Math.max(0, ...heights)];
+  const margin = (maxY - minY) * Y_MARGIN_SHARE;
   return {
     type: 'lineChart',
     xAxis: {},
-    yAxis: {},
-    series: [
-      { color: 'gray', style: 'dashed', points: xAxisPoints },
-      { color: 'accent', style: 'line', points },
-    ],
+    // The x axis stays in view, which shows why a curve has no real root.
+    yAxis: { domain: [minY - margin, maxY + margin] },
+    series: [{ color: 'accent', style: 'line', points }],
     markers: [...rootMarkers, ...vertexMarkers],
   };
 }

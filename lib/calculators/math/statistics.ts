@@ -6,7 +6,7 @@ import type { Table } from '../charts';
 import { defineCalculator } from '../define-calculator';
 import { defineChoiceInput } from '../inputs';
 import { summarizeSample, type SampleSummary } from './descriptive-statistics';
-import type { BoxPlot, BoxPlotMark } from './diagrams';
+import type { BoxPlot } from './diagrams';
 import { createResultOutput } from './math-outputs';
 import { sampleValues } from './sample-input';
 
@@ -22,20 +22,18 @@ function createBoxPlot(summary: SampleSummary, describeValue: DescribeValue): Bo
   const range = maximum - minimum;
   const getPosition = (value: Fraction | bigint): number =>
     range === 0n ? 0.5 : convertFractionToDecimal(new Fraction(value).sub(minimum).div(range)).toNumber();
-  const createMark = (value: Fraction | bigint): BoxPlotMark => ({
-    position: getPosition(value),
-    valueText: describeValue(value),
-  });
   const outlierSteps = summary.outliers.map((value) =>
     Number(((value - minimum) * OUTLIER_STEP_COUNT) / range),
   );
   return {
     type: 'boxPlot',
-    minimum: createMark(minimum),
-    firstQuartile: createMark(summary.firstQuartile),
-    median: createMark(summary.median),
-    thirdQuartile: createMark(summary.thirdQuartile),
-    maximum: createMark(maximum),
+    values: {
+      minimum: describeValue(minimum),
+      median: describeValue(summary.median),
+      maximum: describeValue(maximum),
+    },
+    quartilePositions: [getPosition(summary.firstQuartile), getPosition(summary.thirdQuartile)],
+    medianPosition: getPosition(summary.median),
     meanPosition: getPosition(summary.mean),
     whiskerPositions: [getPosition(whiskers[0]), getPosition(whiskers[1])],
     outlierPositions: [...new Set(outlierSteps)].map((step) => step / Number(OUTLIER_STEP_COUNT)),
@@ -78,6 +76,8 @@ export const statistics = defineCalculator({
       sampleStandardDeviation: sampleVariance && createResultOutput(sampleVariance.sqrt()),
       populationStandardDeviation: createResultOutput(sumOfSquares.dividedBy(count).sqrt()),
       sampleVariance: sampleVariance && createResultOutput(sampleVariance),
+      firstQuartile: describeValue(summary.firstQuartile),
+      thirdQuartile: describeValue(summary.thirdQuartile),
       valueCount: createIntegerOutput(count),
       sum: describeValue(summary.sum),
       outlierCount: createIntegerOutput(summary.outliers.length),
@@ -91,8 +91,6 @@ export const statistics = defineCalculator({
         median,
         minimum: describeValue(summary.minimum),
         maximum: describeValue(summary.maximum),
-        firstQuartile: describeValue(summary.firstQuartile),
-        thirdQuartile: describeValue(summary.thirdQuartile),
         ...details,
         smallestMode: modes.length > 0 ? describeValue(modes[0]) : undefined,
       },
