@@ -5,6 +5,7 @@ import {
   MINUTES_PER_DAY,
   type ZonedInstant,
 } from '@/lib/dates/time-zones';
+import { createMessage } from '@/lib/text/display-text';
 import { createTextOutput, createTimeOutput } from '@/lib/text/outputs';
 import type { DayPeriod, DayStrips, HourCell } from './diagrams';
 import { describeZone } from './local-time-inputs';
@@ -41,6 +42,17 @@ export function createDayStrips(chosenInstant: ZonedInstant, zoneIds: string[]):
   const { minuteOfDay } = getZonedLocalTime(chosenInstant);
   return {
     type: 'dayStrips',
+    legend: [
+      { period: 'night', label: createMessage('labels.night') },
+      { period: 'day', label: createMessage('labels.day') },
+      {
+        period: 'working',
+        label: createMessage('labels.workingHours', {
+          start: createTimeOutput(WORKING_HOURS.start * 60),
+          end: createTimeOutput(WORKING_HOURS.end * 60),
+        }),
+      },
+    ],
     position: minuteOfDay / MINUTES_PER_DAY,
     strips: zoneIds.map((zoneId) => {
       const instant = getZonedInstant(zoneId, chosenInstant.epochMinutes);

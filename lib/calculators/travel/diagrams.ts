@@ -17,6 +17,7 @@ export type DayStrips = {
   /** The chosen moment, as a share of each strip. */
   position: number;
   strips: DayStrip[];
+  legend: { period: DayPeriod; label: DisplayText }[];
 };
 
 export type RouteEnd = {
