@@ -1,7 +1,8 @@
 import type { CategoryComponents } from '@/components/calculator/category-components';
 import type { NetworkingDiagram } from '@/lib/calculators/networking/diagrams';
+import { Ipv6AddressView } from './Ipv6AddressView';
 
 export const NETWORKING_COMPONENTS: CategoryComponents<NetworkingDiagram> = {
   screens: {},
-  diagrams: {},
+  diagrams: { ipv6Address: () => Ipv6AddressView },
 };

@@ -13,6 +13,7 @@ import {
   formatIpv6Address,
   getAddressBounds,
   IPV6_BIT_COUNT,
+  listExpandedGroups,
   parseIpv6Network,
   type Ipv6Network,
 } from './ipv6';
@@ -66,7 +67,7 @@ function createAddressDiagram(
   ] as const;
   return {
     type: 'ipv6Address',
-    groups: address.toFixedLengthString().split(':'),
+    groups: listExpandedGroups(address),
     fields: fields
       .filter(({ startBit, endBit }) => endBit > startBit)
       .map(({ labelKey, ...field }) => ({
@@ -102,7 +103,7 @@ export const ipv6Prefix = defineCalculator({
       outputs: {
         networkCidr: createTextOutput(`${formatIpv6Address(first)}/${prefixLength}`),
         compressedAddress: createTextOutput(formatIpv6Address(address)),
-        expandedAddress: createTextOutput(address.toFixedLengthString()),
+        expandedAddress: createTextOutput(listExpandedGroups(address).join(':')),
         lastAddress: createTextOutput(formatIpv6Address(last)),
         addressCount: createPowerOfTwoOutput(IPV6_BIT_COUNT - prefixLength),
         subnetCount,

@@ -47,6 +47,10 @@ export function formatIpv6Address(address: ipaddr.IPv6): string {
   return address.isIPv4MappedAddress() ? `::ffff:${address.toIPv4Address()}` : address.toRFC5952String();
 }
 
+export function listExpandedGroups(address: ipaddr.IPv6): string[] {
+  return address.parts.map((group) => group.toString(16).padStart(4, '0'));
+}
+
 export function getAddressBounds({ address, prefixLength }: Ipv6Network): {
   first: ipaddr.IPv6;
   last: ipaddr.IPv6;

@@ -114,7 +114,9 @@ export const binaryHex = defineCalculator({
       },
       summary,
       cardDetail: summary,
-      getVisuals: () => [createBitGrid(formatWordBits(pattern, bitCount), isSigned)],
+      getVisuals: () => [
+        { type: 'bitEditor', grid: createBitGrid(formatWordBits(pattern, bitCount), isSigned) },
+      ],
     };
   },
 });

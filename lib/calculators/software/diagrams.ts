@@ -1,4 +1,11 @@
 import type { DisplayText } from '@/lib/text/display-text';
+import type { BitGrid } from '../charts';
+
+/** A bit grid whose bits rewrite `inputValue`. */
+export type BitEditorDiagram = { type: 'bitEditor'; grid: BitGrid };
+
+/** Checkboxes that rewrite `permissions`. */
+export type PermissionGridDiagram = { type: 'permissionGrid'; mode: number };
 
 export type InstantTableDiagram = {
   type: 'instantTable';
@@ -24,4 +31,9 @@ export type AspectRatioDiagram = {
   targetBox?: PixelSize;
 };
 
-export type SoftwareDiagram = InstantTableDiagram | ContrastPreviewDiagram | AspectRatioDiagram;
+export type SoftwareDiagram =
+  | BitEditorDiagram
+  | PermissionGridDiagram
+  | InstantTableDiagram
+  | ContrastPreviewDiagram
+  | AspectRatioDiagram;

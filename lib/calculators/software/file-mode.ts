@@ -83,9 +83,10 @@ export function parseUmask(typedText: string): ParseResult<number> {
   return /^0?[0-7]{3}$/.test(text) ? acceptValue(parseInt(text, 8)) : rejectValue('invalidUmask');
 }
 
-/** Writes `mode` in the notation of `previousText`: symbolic if that was, and octal otherwise. */
-export function rewriteModeText(previousText: string, mode: number): string {
-  return SYMBOLIC_PATTERN.test(normalizeModeText(previousText))
-    ? formatSymbolicMode(mode)
-    : formatOctalMode(mode);
+/** Returns `text` with `bit` flipped, in the same notation. Text that is not a mode is returned unchanged. */
+export function toggleModeBit(text: string, bit: number): string {
+  const parsed = parseMode(text);
+  if (!parsed.isValid) return text;
+  const formatMode = OCTAL_PATTERN.test(normalizeModeText(text)) ? formatOctalMode : formatSymbolicMode;
+  return formatMode(parsed.value ^ bit);
 }

@@ -48,6 +48,7 @@ export const filePermissions = defineCalculator({
       cardDetail: symbolicMode,
       detailKeys: ['symbolicMode', 'chmodCommand', 'maskedOctalMode', 'maskedSymbolicMode'],
       notes: riskId === 'ordinary' ? [] : [createNote('warning', riskId)],
+      getVisuals: () => [{ type: 'permissionGrid', mode }],
     };
   },
 });
