@@ -12,17 +12,19 @@ import { useTheme } from '@/context/theme-context';
 import type { DayPeriod, DayStrip, DayStrips } from '@/lib/calculators/travel/diagrams';
 import { createTextList } from '@/lib/text/display-text';
 
-const PERIOD_COLORS: Record<DayPeriod, ChartColor> = { night: 'gray', day: 'mutedAccent', working: 'accent' };
+const PERIOD_COLORS: Record<DayPeriod, ChartColor> = { night: 'gray', day: 'amber', working: 'accent' };
 const HEIGHT = 38;
 const CELL_INSET = 6;
 const CELL_GAP = 1.5;
 const MARKER_WIDTH = 6;
+/** A label this close to an end could not be centered on its hour. */
+const EDGE_SHARE = 0.1;
 
 function StripView({ strip, position }: { strip: DayStrip; position: number }): ReactNode {
   const { formatText } = useFormatter();
   const { colors, chartColors } = useTheme();
   const labels = strip.cells.flatMap(({ start, label }) =>
-    label ? [{ share: start, text: formatText(label) }] : [],
+    label && start > EDGE_SHARE && start < 1 - EDGE_SHARE ? [{ share: start, text: formatText(label) }] : [],
   );
 
   function drawCells(width: number): ReactNode {

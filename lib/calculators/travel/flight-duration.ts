@@ -39,7 +39,7 @@ export const flightDuration = defineCalculator({
   inputs: {
     departureZone: defineZoneInput('America/New_York'),
     departureDate: defineZonedDateInput((today) => today),
-    departureTime: defineTimeInput({ example: '18:30' }),
+    departureTime: defineTimeInput({ example: '18:30', isHalfWidth: true }),
     useLaterDeparture: defineLaterOccurrenceInput({
       date: 'departureDate',
       time: 'departureTime',
@@ -47,7 +47,7 @@ export const flightDuration = defineCalculator({
     }),
     arrivalZone: defineZoneInput('Europe/Paris'),
     arrivalDate: defineZonedDateInput((today) => addDays(today, 1)),
-    arrivalTime: defineTimeInput({ example: '07:45' }),
+    arrivalTime: defineTimeInput({ example: '07:45', isHalfWidth: true }),
     useLaterArrival: defineLaterOccurrenceInput({
       date: 'arrivalDate',
       time: 'arrivalTime',

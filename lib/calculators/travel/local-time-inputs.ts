@@ -51,7 +51,7 @@ export function defineZoneInput(example: string): ChoiceInput<string> {
 export function defineZonedDateInput(
   getExampleDate: (today: CalendarDate) => CalendarDate,
 ): DateInput<CalendarDate> {
-  return defineDateInput({ ...DATE_RANGE, getExampleDate });
+  return defineDateInput({ ...DATE_RANGE, getExampleDate, isHalfWidth: true });
 }
 
 /** A toggle that is shown only when the fields with the given keys name a time that occurs twice. */

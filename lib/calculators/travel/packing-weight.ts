@@ -26,7 +26,7 @@ type Load = { label: DisplayText; kilograms: Decimal };
 const NEAR_LIMIT_KILOGRAMS = 0.5;
 const MAX_BAG_KILOGRAMS = 32;
 const WEIGHT_UNITS = ['kilogram', 'gram', 'pound', 'ounce'] as const;
-const LOAD_COLORS: ChartColor[] = ['accent', 'teal', 'violet', 'amber', 'green', 'orange'];
+const LOAD_COLORS: ChartColor[] = ['accent', 'amber', 'violet', 'green', 'orange', 'teal'];
 
 const LIMIT_SHORTCUTS = [
   ...['7', '8', '10', '20', '23', '32'].map((value) => ({ value: { value, unit: 'kilogram' } })),

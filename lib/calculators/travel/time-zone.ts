@@ -24,7 +24,7 @@ export const timeZone = defineCalculator({
     fromZone: defineZoneInput('America/New_York'),
     toZone: defineZoneInput('Europe/London'),
     date: defineZonedDateInput((today) => today),
-    time: defineTimeInput({ example: '09:00' }),
+    time: defineTimeInput({ example: '09:00', isHalfWidth: true }),
     useLaterOccurrence: defineLaterOccurrenceInput({ date: 'date', time: 'time', zone: 'fromZone' }),
   },
   compute({ date, time, fromZone, toZone, useLaterOccurrence }) {

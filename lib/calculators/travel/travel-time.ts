@@ -111,7 +111,7 @@ export const travelTime = defineCalculator({
               count: breakCount,
               length: createTimeSpanOutput(breakSeconds),
             }),
-      detailKeys: ['movingTime', 'arrivalTime', ...(dayOffset > 0 ? ['arrivalDayOffset'] : [])],
+      detailKeys: ['movingTime', 'breakCount', 'arrivalTime', ...(dayOffset > 0 ? ['arrivalDayOffset'] : [])],
       notes: movingSeconds > LONG_DRIVE_SECONDS ? [createNote('warning', 'longDrive')] : [],
       cardDetail: arrivalTime && createMessage('labels.arriveAt', { arrivalTime }),
       getVisuals: () => [

@@ -118,7 +118,6 @@ export const depreciation = defineCalculator({
         nextYearDepreciation: createMoneyOutput(remainingValue.minus(nextYearValue)),
       },
       summary: createMessage('summary', parameters),
-      detailKeys: ['totalDepreciation', 'averageAnnualDepreciation', 'nextYearDepreciation'],
       insight: createMessage('insight', parameters),
       getVisuals: () => [createValueChart(getValue, yearsOwned, remainingValue)],
     };
