@@ -10,7 +10,7 @@ import {
   getNominalMonthlyRate,
   type Schedule,
 } from '../formulas/amortization';
-import { createCostDonut } from '../formulas/money-charts';
+import { createInterestDonut } from '../formulas/money-charts';
 import { defineIntegerInput, defineMoneyInput, defineOptionalInput, definePercentInput } from '../inputs';
 
 export const loanPayment = defineCalculator({
@@ -66,7 +66,7 @@ export const loanPayment = defineCalculator({
         payment: createMoneyOutput(plannedPayment),
         interest: totalInterest,
       }),
-      getVisuals: () => [createCostDonut(schedule), createScheduleTable(schedule)],
+      getVisuals: () => [createInterestDonut(schedule), createScheduleTable(schedule)],
     };
   },
 });

@@ -14,6 +14,7 @@ function createProfitBars(profit: Decimal, price: Decimal, cost: Decimal): Compa
   ];
   return {
     type: 'comparisonBars',
+    referenceLine: isLoss ? undefined : { value: 100, label: createPercentOutput(100) },
     bars: bases
       .filter(({ base }) => !base.isZero())
       .map(({ outputKey, base, detailKey }) => {

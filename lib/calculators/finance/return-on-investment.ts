@@ -35,9 +35,12 @@ export const returnOnInvestment = defineCalculator({
   inputs: {
     amountInvested: defineMoneyInput({ min: 0.01, max: 1e12, example: 10000, isHalfWidth: true }),
     finalValue: defineMoneyInput({ min: 0, max: 1e12, example: 15000, isHalfWidth: true }),
-    holdingPeriod: defineOptionalInput(defineNumberInput({ min: 0.01, max: 36500, example: 3 })),
+    holdingPeriod: defineOptionalInput(
+      defineNumberInput({ min: 0.01, max: 36500, example: 3, isHalfWidth: true }),
+    ),
     holdingPeriodUnit: defineChoiceInput({
       options: ['years', 'months', 'days'],
+      isHalfWidth: true,
       isShown: (formValues) => !isEmptyField(formValues.holdingPeriod),
     }),
     incomeReceived: defineOptionalInput(defineMoneyInput({ min: 0, max: 1e12 })),
@@ -53,6 +56,7 @@ export const returnOnInvestment = defineCalculator({
     const proceeds = finalValue.plus(incomeReceived);
     const netProfit = proceeds.minus(cost);
     const multiple = proceeds.dividedBy(cost);
+    const multipleOutput = createNumberOutput(multiple, { maxFractionDigits: 3 });
     const totalReturn = createShareOutput(netProfit, cost);
     const annualReturn = years && createAnnualizedReturn(multiple, years);
     const summary = createMessage(netProfit.lessThan(0) ? 'summaries.loss' : 'summaries.profit', {
@@ -64,7 +68,10 @@ export const returnOnInvestment = defineCalculator({
         returnPercent: totalReturn,
         netProfit: createMoneyOutput(netProfit),
         annualizedReturnPercent: annualReturn,
-        investmentMultiple: createNumberOutput(multiple, { maxFractionDigits: 3, unitLabel: 'times' }),
+        investmentMultiple: {
+          ...multipleOutput,
+          display: createMessage('labels.multiple', { multiple: multipleOutput }),
+        },
       },
       summary,
       cardDetail: summary,

@@ -8,7 +8,7 @@ import {
   createPercentOutput,
 } from '@/lib/text/outputs';
 import { createFieldError, defineCalculator } from '../define-calculator';
-import { createCostDonut } from '../formulas/money-charts';
+import { createInterestDonut } from '../formulas/money-charts';
 import { calculateShare } from '../formulas/shares';
 import {
   defineChoiceInput,
@@ -80,7 +80,7 @@ export const simpleInterest = defineCalculator({
       }),
       detailKeys: ['annualInterest', 'dayCount'],
       insight: createMessage('insight', { interest: outputs.totalInterest, total: outputs.finalAmount }),
-      getVisuals: () => [createCostDonut({ totalPaid: finalAmount, totalInterest })],
+      getVisuals: () => [createInterestDonut({ totalPaid: finalAmount, totalInterest })],
     };
   },
 });

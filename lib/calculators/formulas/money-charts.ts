@@ -25,7 +25,7 @@ export function createMoneyItem(
   };
 }
 
-export function createCostDonut({
+export function createInterestDonut({
   totalPaid,
   totalInterest,
 }: Pick<Schedule, 'totalPaid' | 'totalInterest'>): Donut {
