@@ -33,10 +33,10 @@ const VOLUME_UNITS = ['cubic-meter', 'cubic-yard', 'cubic-foot'] as const;
 const SECTION_SIZE = { units: ['centimeter', 'meter', 'inch', 'foot'], usUnit: 'inch' } as const;
 const STEP_SIZE = { units: ['centimeter', 'inch'], usUnit: 'inch', isHalfWidth: true } as const;
 
-const width = defineLengthInput({ min: 0.01, max: 500, example: 2, usExample: 6, isHalfWidth: true });
+const width = defineLengthInput({ min: 0.01, max: 500, example: 2, usExample: 6 });
 const SHAPE_INPUTS = {
   slab: {
-    length: defineLengthInput({ min: 0.01, max: 500, example: 3, usExample: 10, isHalfWidth: true }),
+    length: defineLengthInput({ min: 0.01, max: 500, example: 3, usExample: 10 }),
     width,
     thickness: defineQuantityInput({ ...SECTION_SIZE, min: 0.5, max: 1000, example: 10, usExample: 4 }),
   },
@@ -47,7 +47,6 @@ const SHAPE_INPUTS = {
       max: 5000,
       example: 30,
       usExample: 12,
-      isHalfWidth: true,
     }),
     height: defineQuantityInput({
       ...SECTION_SIZE,
@@ -55,12 +54,11 @@ const SHAPE_INPUTS = {
       max: 5000,
       example: 80,
       usExample: 32,
-      isHalfWidth: true,
     }),
   },
   stairs: {
     width,
-    stepCount: defineIntegerInput({ min: 1, max: 50, example: 3, isHalfWidth: true }),
+    stepCount: defineIntegerInput({ min: 1, max: 50, example: 3 }),
     stepRise: defineQuantityInput({ ...STEP_SIZE, min: 5, max: 50, example: 17, usExample: 7 }),
     stepRun: defineQuantityInput({ ...STEP_SIZE, min: 10, max: 200, example: 28, usExample: 11 }),
   },

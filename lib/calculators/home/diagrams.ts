@@ -20,7 +20,6 @@ export type ScaleDrawing = {
   dividers?: LineSegment[];
   dimensions: Dimension[];
   legend?: LegendItem[];
-  caption?: DisplayText;
 };
 
 export type PaintCans = {

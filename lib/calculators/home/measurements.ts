@@ -16,10 +16,9 @@ type LengthOptions = {
   max: number;
   example?: number;
   usExample?: number;
-  isHalfWidth?: boolean;
 };
 
-/** A length in meters that opens in feet in the US measurement system. */
+/** A length in meters that opens in feet in the US measurement system; feet and inches need the full width. */
 export function defineLengthInput(options: LengthOptions): QuantityInput<Decimal> {
   return defineQuantityInput({ ...options, units: ['meter', 'centimeter', 'foot', 'inch'], usUnit: 'foot' });
 }

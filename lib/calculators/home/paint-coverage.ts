@@ -18,8 +18,8 @@ const WINDOW_SQUARE_METERS = new Decimal('1.4');
 const ROOM_LENGTH = { units: ['meter', 'foot'], usUnit: 'foot', min: 0.1 } as const;
 
 const ROOM_INPUTS = {
-  roomLength: defineQuantityInput({ ...ROOM_LENGTH, max: 200, example: 5, usExample: 16, isHalfWidth: true }),
-  roomWidth: defineQuantityInput({ ...ROOM_LENGTH, max: 200, example: 4, usExample: 13, isHalfWidth: true }),
+  roomLength: defineQuantityInput({ ...ROOM_LENGTH, max: 200, example: 5, usExample: 16 }),
+  roomWidth: defineQuantityInput({ ...ROOM_LENGTH, max: 200, example: 4, usExample: 13 }),
   wallHeight: defineQuantityInput({ ...ROOM_LENGTH, max: 30, example: 2.5, usExample: 8 }),
   doorCount: defineIntegerInput({ min: 0, max: 50, example: 1, isHalfWidth: true }),
   windowCount: defineIntegerInput({ min: 0, max: 50, example: 2, isHalfWidth: true }),

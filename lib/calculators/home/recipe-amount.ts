@@ -12,12 +12,28 @@ import { getNumberEcho, parseNumberField } from '../inputs/number-input';
 const MAX_AMOUNT = 1_000_000;
 const MIN_SCALED_AMOUNT = '0.01';
 const FRACTION_DENOMINATORS = [8, 3];
+/** "1½" is displayed, because "1 1/2" is easily misread as 11/2. */
+const FRACTION_GLYPHS: Record<string, string> = {
+  '1/8': '⅛',
+  '1/4': '¼',
+  '1/3': '⅓',
+  '3/8': '⅜',
+  '1/2': '½',
+  '5/8': '⅝',
+  '2/3': '⅔',
+  '3/4': '¾',
+  '7/8': '⅞',
+};
 const FRACTION_TOLERANCE = 0.02;
 /** Arithmetic is refused, because "2-3" in a recipe is a range and not a subtraction. */
 const ARITHMETIC_PATTERN = /[-+*()]|\/.*\//;
+/** The keypad has no space key, so a mixed number is typed there as 1+1/2. */
+const KEYPAD_MIXED_NUMBER_PATTERN = /^\d+\+\d+\/\d+$/;
 
 function parseAmount(text: string, locale: string): ParseResult<Decimal> {
-  if (ARITHMETIC_PATTERN.test(normalizeCharacters(text))) return rejectValue('unreadableAmount');
+  const normalizedText = normalizeCharacters(text);
+  if (ARITHMETIC_PATTERN.test(normalizedText) && !KEYPAD_MIXED_NUMBER_PATTERN.test(normalizedText))
+    return rejectValue('unreadableAmount');
   return mapParseResult(parseNumberField(text, locale), (fraction) => {
     const amount = roundInputValue(fraction);
     return amount.greaterThan(0) && amount.lte(MAX_AMOUNT)
@@ -52,7 +68,9 @@ export function findKitchenFraction(amount: Decimal): TextOutput | undefined {
     const numerator = Math.round(amount.toNumber() * denominator);
     const distance = removeRoundingError(amount.minus(new Decimal(numerator).dividedBy(denominator)).abs());
     if (numerator > 0 && distance.lte(FRACTION_TOLERANCE)) {
-      return createTextOutput(new Fraction(numerator, denominator).toFraction(true));
+      const text = new Fraction(numerator, denominator).toFraction(true);
+      const compactText = text.replace(/ ?(\d\/\d)$/, (_, fraction: string) => FRACTION_GLYPHS[fraction]);
+      return createTextOutput(text, { display: createTextOutput(compactText) });
     }
   }
   return undefined;

@@ -48,6 +48,11 @@ describe('recipe-scaler', () => {
     expect(evaluateOutputs('recipe-scaler', inputs)).toMatchObject({ scaledAmountList: '1 1/2; 2/3' });
   });
 
+  it('reads a mixed number typed with the plus and divide keys', () => {
+    const inputs = { ...EXAMPLE, ingredients: [{ amount: '1+1÷2', unit: 'cup' }] };
+    expect(evaluateOutputs('recipe-scaler', inputs).scaledAmountList).toBe('2 1/4');
+  });
+
   it('writes a fraction only within 0.02 of it', () => {
     const inputs = {
       ...EXAMPLE,

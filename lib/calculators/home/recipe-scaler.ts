@@ -116,7 +116,7 @@ export const recipeScaler = defineCalculator({
           name: translate('labels.flour'),
           ...(measurementSystem === 'us' ? { amount: '2', unit: 'cup' } : { amount: '250', unit: 'gram' }),
         },
-        { name: translate('labels.milk'), amount: '1 1/2', unit: 'cup' },
+        { name: translate('labels.milk'), amount: '1½', unit: 'cup' },
         { name: translate('labels.eggs'), amount: '2', unit: 'piece' },
       ],
     }),

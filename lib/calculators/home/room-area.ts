@@ -17,16 +17,16 @@ import {
 } from './measurements';
 
 const SIDE_INPUTS = {
-  length: defineLengthInput({ min: 0.1, max: 1000, example: 5, usExample: 16, isHalfWidth: true }),
-  width: defineLengthInput({ min: 0.1, max: 1000, example: 4, usExample: 13, isHalfWidth: true }),
+  length: defineLengthInput({ min: 0.1, max: 1000, example: 5, usExample: 16 }),
+  width: defineLengthInput({ min: 0.1, max: 1000, example: 4, usExample: 13 }),
 };
 
 const SHAPE_INPUTS = {
   rectangle: SIDE_INPUTS,
   lShape: {
     ...SIDE_INPUTS,
-    cutoutLength: defineLengthInput({ min: 0.01, max: 1000, example: 2, usExample: 6, isHalfWidth: true }),
-    cutoutWidth: defineLengthInput({ min: 0.01, max: 1000, example: 1.5, usExample: 5, isHalfWidth: true }),
+    cutoutLength: defineLengthInput({ min: 0.01, max: 1000, example: 2, usExample: 6 }),
+    cutoutWidth: defineLengthInput({ min: 0.01, max: 1000, example: 1.5, usExample: 5 }),
   },
   rightTriangle: SIDE_INPUTS,
   circle: { diameter: defineLengthInput({ min: 0.1, max: 1000, example: 4, usExample: 13 }) },

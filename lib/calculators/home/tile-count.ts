@@ -23,8 +23,8 @@ const TILE_SIZE = {
 
 export const tileCount = defineCalculator({
   inputs: {
-    surfaceLength: defineLengthInput({ min: 0.05, max: 500, example: 4, usExample: 13, isHalfWidth: true }),
-    surfaceWidth: defineLengthInput({ min: 0.05, max: 500, example: 3, usExample: 10, isHalfWidth: true }),
+    surfaceLength: defineLengthInput({ min: 0.05, max: 500, example: 4, usExample: 13 }),
+    surfaceWidth: defineLengthInput({ min: 0.05, max: 500, example: 3, usExample: 10 }),
     tileLength: defineQuantityInput({ ...TILE_SIZE, example: 60, usExample: 24 }),
     tileWidth: defineQuantityInput({ ...TILE_SIZE, example: 30, usExample: 12 }),
     jointWidth: defineQuantityInput({

@@ -77,9 +77,7 @@ export function createTileDrawing(allColumns: TileRun, allRows: TileRun): ScaleD
     title: createMessage(isCropped ? 'labels.layoutCorner' : 'labels.layout'),
     faces: [
       ...(wholeCount < pieceCount ? [{ points: cutRegion, shade: 'dark', color: 'blue' } as const] : []),
-      ...(wholeCount > 0
-        ? [{ points: createRectangle(wholeRight, wholeTop), shade: 'medium' } as const]
-        : []),
+      ...(wholeCount > 0 ? [{ points: createRectangle(wholeRight, wholeTop), shade: 'dark' } as const] : []),
     ],
     dividers,
     dimensions: createSideDimensions(length, width),

@@ -53,7 +53,7 @@ function createRollDrawing(
         shade: 'medium',
         color: 'gray',
       },
-      { points: createRectangle(usedRight, top), shade: 'medium' },
+      { points: createRectangle(usedRight, top), shade: 'dark' },
     ],
     dividers: jointOffsets.map((x) => ({ start: { x, y: 0 }, end: { x, y: top } })),
     dimensions: [
@@ -81,7 +81,6 @@ export const wallpaperRolls = defineCalculator({
       example: 53,
       usUnit: 'inch',
       usExample: 20.5,
-      isHalfWidth: true,
     }),
     rollLength: defineQuantityInput({
       units: ['meter', 'foot'],
@@ -90,7 +89,6 @@ export const wallpaperRolls = defineCalculator({
       example: 10.05,
       usUnit: 'foot',
       usExample: 33,
-      isHalfWidth: true,
     }),
     patternMatch: defineModeInput({ modes: PATTERN_INPUTS }),
     trimAllowance: defineQuantityInput({
