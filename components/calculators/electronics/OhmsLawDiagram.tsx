@@ -29,7 +29,7 @@ export function OhmsLawDiagram({ visual: { values, formulas } }: { visual: OhmsL
           <DrawingLabel
             key={quantity}
             {...placement}
-            maxWidth={82}
+            maxWidth={76}
             caption={getCaption(quantity)}
             value={formatText(values[quantity])}
             formula={formulas[quantity]}

@@ -12,12 +12,12 @@ import { useFormatter } from '@/context/preferences';
 import { createStylesHook, useTheme } from '@/context/theme-context';
 import type { BandColor } from '@/lib/calculators/electronics/color-code';
 import type { ChoiceInput } from '@/lib/calculators/inputs/input';
+import { getModeInputs } from '@/lib/calculators/inputs/input-group';
 import { Drawing, DRAWING_WIDTH, MAX_DRAWING_WIDTH } from '../Drawing';
 import { BAND_FILLS, BandedResistor, getBandOffset } from './BandedResistor';
 import { Wire } from './CircuitSymbols';
 
-/** `input` is absent when the band is a result and cannot be chosen. */
-type Band = { key: string; color: BandColor; input?: ChoiceInput<unknown> };
+type Band = { key: string; color: BandColor; input: ChoiceInput<unknown>; isEditable: boolean };
 
 export const BAND_KEYS = [
   'firstDigitColor',
@@ -33,15 +33,18 @@ const HEIGHT = 104;
 const TOUCH_WIDTH = 40;
 
 function useBands(): Band[] {
-  const inputs = useShownInputs();
+  const { inputs } = useCalculatorSession();
+  const shownInputs = useShownInputs();
+  const bandInputs = { ...inputs, ...getModeInputs(inputs.mode, 'colorsToValue') };
   const colorsText = useSessionState(({ evaluation }) =>
     evaluation.status === 'ok' ? evaluation.outputs.bandColors.value : undefined,
   );
   const colors = (colorsText?.split(' ') ?? []) as BandColor[];
   const keys = BAND_KEYS.filter((key) => colors.length === BAND_KEYS.length || key !== 'thirdDigitColor');
-  return colors.map((color, index) => {
-    const input = inputs[keys[index]];
-    return { key: keys[index], color, input: input?.type === 'choice' ? input : undefined };
+  return colors.flatMap((color, index) => {
+    const key = keys[index];
+    const input = bandInputs[key];
+    return input.type === 'choice' ? [{ key, color, input, isEditable: key in shownInputs }] : [];
   });
 }
 
@@ -55,16 +58,19 @@ function Swatch({ color }: { color: BandColor }): ReactNode {
 
 function BandTile({ band, onPress }: { band: Band; onPress: () => void }): ReactNode {
   const styles = useStyles();
-  const { translate } = useFormatter();
+  const { translate, formatText } = useFormatter();
+  const meaning = band.input.getOptionDetail?.(band.color);
   const [role, colorName] = [translate(`inputs.${band.key}`), translate(`options.${band.color}`)];
   const content = (
     <>
       <Swatch color={band.color} />
       <FittedText variant="label" text={colorName} style={styles.text} />
-      <FittedText variant="caption" color="secondaryText" text={role} style={styles.text} />
+      {meaning && (
+        <FittedText variant="caption" color="secondaryText" text={formatText(meaning)} style={styles.text} />
+      )}
     </>
   );
-  return band.input ? (
+  return band.isEditable ? (
     <Touchable label={`${role}, ${colorName}`} onPress={onPress} style={[styles.tile, styles.button]}>
       {content}
     </Touchable>
@@ -75,15 +81,8 @@ function BandTile({ band, onPress }: { band: Band; onPress: () => void }): React
   );
 }
 
-function SwatchSheet({
-  band,
-  input,
-  onClose,
-}: {
-  band: Band;
-  input: ChoiceInput<unknown>;
-  onClose: () => void;
-}): ReactNode {
+function SwatchSheet({ band, onClose }: { band: Band; onClose: () => void }): ReactNode {
+  const { input } = band;
   const { setFormValues } = useCalculatorSession();
   const { translate, formatText } = useFormatter();
   const options = input.options.map((color) => ({
@@ -126,7 +125,7 @@ export function ResistorBandPicker(): ReactNode {
         </Drawing>
         {bands.map(
           (band, index) =>
-            band.input && (
+            band.isEditable && (
               // The tiles below offer the same action to screen readers.
               <Touchable
                 key={band.key}
@@ -149,9 +148,7 @@ export function ResistorBandPicker(): ReactNode {
       <AppText variant="caption" color="secondaryText" style={[styles.text, styles.hint]}>
         {translate('labels.readingDirection')}
       </AppText>
-      {openBand?.input && (
-        <SwatchSheet band={openBand} input={openBand.input} onClose={() => setOpenBand(undefined)} />
-      )}
+      {openBand && <SwatchSheet band={openBand} onClose={() => setOpenBand(undefined)} />}
     </View>
   );
 }

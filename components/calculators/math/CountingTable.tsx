@@ -4,7 +4,6 @@ import { ChartCard } from '@/components/charts/ChartCard';
 import { AppText } from '@/components/ui/AppText';
 import { FittedText } from '@/components/ui/FittedText';
 import { TileGrid } from '@/components/ui/TileGrid';
-import { ValueText } from '@/components/ui/ValueText';
 import { RADIUS, SPACING } from '@/constants/tokens';
 import { useFormatter } from '@/context/preferences';
 import { createStylesHook } from '@/context/theme-context';
@@ -12,7 +11,7 @@ import type { CountingGrid } from '@/lib/calculators/math/diagrams';
 
 export function CountingTable({ visual }: { visual: CountingGrid }): ReactNode {
   const styles = useStyles();
-  const { formatText, formatSegments } = useFormatter();
+  const { formatText } = useFormatter();
   return (
     <ChartCard>
       <TileGrid>
@@ -24,7 +23,7 @@ export function CountingTable({ visual }: { visual: CountingGrid }): ReactNode {
             style={[styles.cell, isSelected && styles.selected]}
           >
             <FittedText variant="label" color={isSelected ? 'accent' : 'text'} text={formatText(title)} />
-            <ValueText variant="section" segments={formatSegments(count)} />
+            <FittedText variant="section" text={formatText(count)} />
             <AppText variant="caption">{formula}</AppText>
             <AppText variant="caption" color="secondaryText">
               {formatText(example)}

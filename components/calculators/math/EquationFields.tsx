@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { InputField } from '@/components/calculator/fields/FieldList';
+import { useInputField } from '@/components/calculator/fields/field-props';
+import { FieldError } from '@/components/form/FieldFrame';
+import { NumberField } from '@/components/form/NumberField';
 import { SPACING } from '@/constants/tokens';
-import { useCalculatorSession, useSessionState } from '@/context/calculator-session';
+import { useCalculatorSession, useFieldError, useSessionState } from '@/context/calculator-session';
 import { useFormatter } from '@/context/preferences';
 import { getFieldText } from '@/lib/calculators/form-values';
 import { formatSum, type Term } from '@/lib/calculators/math/equation-text';
@@ -26,25 +28,38 @@ function EquationStatement({ sides }: { sides: Side[] }): ReactNode {
   return <ProblemStatement text={localizeDecimalSeparator(equation, locale)} />;
 }
 
+function CoefficientField({ path }: { path: string }): ReactNode {
+  const { inputs } = useCalculatorSession();
+  const { value, setValue, texts } = useInputField({ path, input: inputs[path] });
+  // An empty error marks the field as invalid; the message needs the full width under the row.
+  return (
+    <NumberField {...texts} error={texts.error && ''} value={getFieldText(value)} onChangeText={setValue} />
+  );
+}
+
+function CoefficientError({ path }: { path: string }): ReactNode {
+  const error = useFieldError(path);
+  return error ? <FieldError text={error} /> : null;
+}
+
 /** A live equation over a row of its coefficients. An empty side is 0. */
 export function EquationFields({ left, right = {} }: { left: Side; right?: Side }): ReactNode {
-  const { inputs } = useCalculatorSession();
   const { width, fontScale } = useWindowDimensions();
   const isRow = width / fontScale >= MIN_ROW_WIDTH;
+  const paths = Object.keys({ ...left, ...right });
   return (
     <>
       <EquationStatement sides={[left, right]} />
       <View style={[styles.fields, isRow && styles.row]}>
-        {Object.entries({ ...left, ...right }).map(([key, variable]) => {
-          const input = inputs[key];
-          const suffix = variable ? ({ type: 'text', value: variable } as const) : undefined;
-          return (
-            <View key={key} style={isRow && styles.column}>
-              <InputField path={key} input={input.type === 'number' ? { ...input, suffix } : input} />
-            </View>
-          );
-        })}
+        {paths.map((path) => (
+          <View key={path} style={isRow && styles.column}>
+            <CoefficientField path={path} />
+          </View>
+        ))}
       </View>
+      {paths.map((path) => (
+        <CoefficientError key={path} path={path} />
+      ))}
     </>
   );
 }

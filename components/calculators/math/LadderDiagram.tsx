@@ -38,7 +38,7 @@ export function LadderDiagram({ visual }: { visual: DivisionLadder }): ReactNode
 
 const useStyles = createStylesHook(({ chartColors }) => ({
   row: { flexDirection: 'row' },
-  cell: { width: '50%', paddingVertical: 6, paddingHorizontal: SPACING.sm },
-  factor: { textAlign: 'right' },
+  cell: { flex: 3, paddingVertical: 6, paddingHorizontal: SPACING.sm },
+  factor: { flex: 2, textAlign: 'right' },
   bracket: { borderLeftWidth: 2, borderBottomWidth: 2, borderColor: chartColors.mutedAccent },
 }));

@@ -11,7 +11,7 @@ import { Drawing, DRAWING_WIDTH, DrawingLabel } from '../Drawing';
 const MAX_WIDTH = 172;
 const MAX_HEIGHT = 150;
 const TOP = 44;
-const SIDE_LABEL_WIDTH = 66;
+const CENTERED_LABEL_WIDTH = 130;
 const ARC_RADIUS = 20;
 
 export function TriangleDiagram({
@@ -65,7 +65,7 @@ export function TriangleDiagram({
           <DrawingLabel
             key={measure}
             {...label}
-            maxWidth={SIDE_LABEL_WIDTH}
+            maxWidth={label.anchor === 'middle' ? CENTERED_LABEL_WIDTH : left - 10}
             value={formatText(values[measure])}
             isComputed={!enteredMeasures.includes(measure)}
           />

@@ -4,6 +4,7 @@ import { BoxPlotDiagram } from './BoxPlotDiagram';
 import { CircleDiagram } from './CircleDiagram';
 import { CountingTable } from './CountingTable';
 import { FormulaLine } from './FormulaLine';
+import { FractionScreen } from './FractionScreen';
 import { FractionSteps } from './FractionSteps';
 import { LadderDiagram } from './LadderDiagram';
 import { LinearSystemScreen } from './LinearSystemScreen';
@@ -15,6 +16,7 @@ export const MATH_COMPONENTS: CategoryComponents<MathDiagram> = {
   screens: {
     percentage: () => PercentageScreen,
     quadratic: () => QuadraticScreen,
+    fraction: () => FractionScreen,
     'linear-system': () => LinearSystemScreen,
   },
   diagrams: {

@@ -72,11 +72,7 @@ export const ledResistor = defineCalculator({
       primaryKey: 'standardResistance',
       outputs,
       summary: createMessage('labels.ledCurrent', { count: ledCount, current: outputs.actualCurrent }),
-      detailKeys: [
-        'exactResistance',
-        'resistorPower',
-        ...(rating === undefined ? [] : ['recommendedPowerRating']),
-      ],
+      detailKeys: ['resistorPower', 'recommendedPowerRating', 'exactResistance'],
       notes: needsDriver ? [createNote('warning', 'useDriver')] : [],
       getVisuals: () => [
         {

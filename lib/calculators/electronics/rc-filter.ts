@@ -121,7 +121,7 @@ export const rcFilter = defineCalculator({
       summary: createMessage(filterType === 'lowPass' ? 'labels.passesBelow' : 'labels.passesAbove', {
         cutoff,
       }),
-      detailKeys: ['timeConstant', ...(response ? ['gainDecibels', 'phaseDegrees'] : [])],
+      detailKeys: ['gainDecibels', 'phaseDegrees', 'timeConstant'],
       getVisuals: () => [createGainChart(filter, signalFrequency?.toNumber())],
     };
   },

@@ -1,11 +1,6 @@
 import type { Decimal } from '@/lib/numbers/decimal';
 import { createMessage, createTextList, type DisplayText } from '@/lib/text/display-text';
-import {
-  createIntegerOutput,
-  createNumberOutput,
-  createPercentOutput,
-  createTextOutput,
-} from '@/lib/text/outputs';
+import { createIntegerOutput, createPercentOutput, createTextOutput } from '@/lib/text/outputs';
 import { createFieldError, createNote, defineCalculator, type Calculation } from '../define-calculator';
 import { defineChoiceInput, defineModeInput, defineQuantityInput } from '../inputs';
 import type { ChoiceInput, FieldOptions } from '../inputs/input';
@@ -45,7 +40,7 @@ function describeDigit(color: DigitColor): DisplayText {
 }
 
 function describeMultiplier(color: BandColor): DisplayText {
-  return createTextList([createTextOutput('×'), createNumberOutput(getMultiplier(color))], '');
+  return createTextList([createTextOutput('×'), createPrefixedOutput(getMultiplier(color), 'ohm')], '');
 }
 
 function describeTolerance(color: ToleranceColor): DisplayText {

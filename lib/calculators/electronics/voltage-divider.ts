@@ -48,7 +48,7 @@ function analyzeDivider(
       percent: createPercentOutput(volts.times(100).dividedBy(inputVoltage)),
       voltage: circuit.inputVoltage,
     }),
-    detailKeys: [...(load ? ['unloadedVoltage'] : []), 'sourceCurrent', 'topPower', 'bottomPower'],
+    detailKeys: ['topPower', 'bottomPower', 'sourceCurrent', ...(load ? ['unloadedVoltage'] : [])],
     getVisuals: () => [circuit],
   };
 }

@@ -3,7 +3,7 @@ import { createMessage, createTextList } from '@/lib/text/display-text';
 import { createNumberOutput, createQuantityOutput, createVerdictOutput } from '@/lib/text/outputs';
 import type { Gauge } from '../charts';
 import { createFieldError, defineCalculator } from '../define-calculator';
-import { defineChoiceInput, defineModeInput, defineQuantityInput } from '../inputs';
+import { defineChoiceInput, defineModeInput, defineNumberInput, defineQuantityInput } from '../inputs';
 import { calculateGaugeArea, wireGauge } from './wire-gauge';
 
 /** Resistivity in Ω·mm²/m at the reference temperature, and its coefficient per kelvin (IEC 60287-1-1). */
@@ -35,13 +35,12 @@ export const voltageDrop = defineCalculator({
       options: ['directCurrent', 'singlePhase', 'threePhase'],
       example: 'singlePhase',
     }),
-    sourceVoltage: defineQuantityInput({ units: ['volt'], min: 0.1, max: 1e5, example: 230, usExample: 120 }),
+    sourceVoltage: defineNumberInput({ unit: 'volt', min: 0.1, max: 1e5, example: 230, usExample: 120 }),
     loadCurrent: defineQuantityInput({
       units: ['ampere', 'milliampere'],
       min: 1e-6,
       max: 1e4,
       example: 16,
-      usExample: 15,
     }),
     oneWayLength: defineQuantityInput({
       units: ['meter', 'foot'],

@@ -2,13 +2,18 @@ import type { Decimal } from '@/lib/numbers/decimal';
 import { createMessage, type NumberOutput } from '@/lib/text/display-text';
 import { convertQuantity } from '@/lib/units/convert';
 import { createFieldError, defineCalculator } from '../define-calculator';
-import { defineChoiceInput, defineNumberInput, defineOptionalInput, defineQuantityInput } from '../inputs';
+import { defineModeInput, defineNumberInput, defineOptionalInput, defineQuantityInput } from '../inputs';
+import type { NumberInput } from '../inputs/input';
 import { createGeometryOutput } from './math-outputs';
 import { calculateSine } from './trigonometry';
 
-const MEASURES = ['radius', 'diameter', 'circumference', 'area'] as const;
+type Measure = 'radius' | 'diameter' | 'circumference' | 'area';
 
-function calculateRadius(measure: (typeof MEASURES)[number], value: Decimal): Decimal {
+function defineValueInputs(measure: Measure): { knownValue: NumberInput<Decimal> } {
+  return { knownValue: defineNumberInput({ min: 1e-9, max: 1e15, example: 5, labelKey: measure }) };
+}
+
+function calculateRadius(measure: Measure, value: Decimal): Decimal {
   switch (measure) {
     case 'radius':
       return value;
@@ -32,11 +37,15 @@ function createSectorOutputs(radius: Decimal, degrees: Decimal): Record<string, 
 
 export const circle = defineCalculator({
   inputs: {
-    knownMeasure: defineChoiceInput({
-      options: MEASURES,
-      getOptionLabel: (measure) => createMessage(`outputs.${measure}`),
+    knownMeasure: defineModeInput({
+      modes: {
+        radius: defineValueInputs('radius'),
+        diameter: defineValueInputs('diameter'),
+        circumference: defineValueInputs('circumference'),
+        area: defineValueInputs('area'),
+      },
+      getOptionLabel: (measure) => createMessage(`inputs.${measure}`),
     }),
-    knownValue: defineNumberInput({ min: 1e-9, max: 1e15, example: 5 }),
     centralAngle: defineOptionalInput(
       defineQuantityInput({
         units: ['degree', 'radian'],
@@ -47,7 +56,7 @@ export const circle = defineCalculator({
       }),
     ),
   },
-  compute({ knownMeasure, knownValue, centralAngle }) {
+  compute({ knownMeasure: { id: knownMeasure, knownValue }, centralAngle }) {
     if (centralAngle?.isZero()) return createFieldError('centralAngle', 'angleRange');
 
     const radius = calculateRadius(knownMeasure, knownValue);

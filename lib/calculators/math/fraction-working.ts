@@ -4,11 +4,11 @@ import { calculateGcd, calculateLcm } from './divisibility';
 import type { RawFraction } from './fraction-input';
 import { createBigIntegerOutput } from './math-outputs';
 
-export type Operation = 'add' | 'subtract' | 'multiply' | 'divide';
+type Operation = 'add' | 'subtract' | 'multiply' | 'divide';
 type Step = FractionWorking['steps'][number];
 
 /** The steps of an operation, up to its unreduced result. */
-export type Working = { steps: Step[]; rawResult: RawFraction };
+type Working = { steps: Step[]; rawResult: RawFraction };
 
 const OPERATORS: Record<Operation, string> = { add: '+', subtract: '−', multiply: '×', divide: '÷' };
 

@@ -35,6 +35,8 @@ export function createSystemGraph(
   const visiblePoints = [
     { x: 0, y: 0 },
     ...intersections,
+    // The origin mirrored through the intersection centers the plot on the intersection.
+    ...intersections.map(({ x, y }) => ({ x: 2 * x, y: 2 * y })),
     ...equations.filter(isLine).map(findPointNearestOrigin),
   ];
   const xDomain = createDomain(visiblePoints.map((point) => point.x));

@@ -66,7 +66,7 @@ export const primeCheck = defineCalculator({
       },
       summary,
       cardDetail: isPrime ? number : summary,
-      detailKeys: ['divisorCount', ...(previousPrime === undefined ? [] : ['previousPrime']), 'nextPrime'],
+      detailKeys: ['previousPrime', 'nextPrime', 'divisorCount'],
       getVisuals: () => [createLadder(candidate, factors)],
     };
   },

@@ -78,7 +78,7 @@ function solveQuadratic(coefficients: Coefficients): Calculation {
       vertexY: createResultOutput(vertex.y),
     },
     summary: createVerdictOutput(rootTypeId),
-    detailKeys: ['discriminant', 'vertexX', 'vertexY'],
+    detailKeys: ['vertexX', 'vertexY', 'discriminant'],
     getVisuals: () =>
       [
         createParabolaGraph(

@@ -82,13 +82,12 @@ export const ratio = defineCalculator({
         display: createTextList([createIntegerOutput(1), unitRatio], ':'),
       },
     };
-    const unitRatioKeys = unitRatio ? ['unitRatio'] : [];
     const getVisuals = () => [createRatioBar(shares)];
 
     switch (mode.id) {
       case 'simplify': {
         const summary = createMessage('labels.lowestTerms', { ratio: termsText });
-        return { primaryKey: 'simplifiedRatio', outputs, summary, detailKeys: unitRatioKeys, getVisuals };
+        return { primaryKey: 'simplifiedRatio', outputs, summary, detailKeys: ['unitRatio'], getVisuals };
       }
       case 'solveProportion': {
         if (firstTerm.equals(0)) return createFieldError('firstTerm', 'zeroFirstTerm');
@@ -98,7 +97,7 @@ export const ratio = defineCalculator({
           primaryKey: 'missingTerm',
           outputs: { missingTerm, ...outputs },
           summary: createTextList([termsText, scaledText], ' = '),
-          detailKeys: ['simplifiedRatio', ...unitRatioKeys],
+          detailKeys: ['simplifiedRatio', 'unitRatio'],
           getVisuals,
         };
       }
@@ -112,12 +111,7 @@ export const ratio = defineCalculator({
             [createTextList(amounts, ' + '), createResultOutput(mode.totalAmount)],
             ' = ',
           ),
-          detailKeys: [
-            'secondShare',
-            ...(thirdShare ? ['thirdShare'] : []),
-            'simplifiedRatio',
-            ...unitRatioKeys,
-          ],
+          detailKeys: ['secondShare', 'thirdShare', 'simplifiedRatio', 'unitRatio'],
           getVisuals,
         };
       }
