@@ -1,7 +1,16 @@
 import type { CategoryComponents } from '@/components/calculator/category-components';
 import type { HealthDiagram } from '@/lib/calculators/health/diagrams';
+import { GlassRowView } from './GlassRowView';
+import { MeasuringGuideView } from './MeasuringGuideView';
+import { PressureChartView } from './PressureChartView';
+import { SleepTimelineView } from './SleepTimelineView';
 
 export const HEALTH_COMPONENTS: CategoryComponents<HealthDiagram> = {
   screens: {},
-  diagrams: {},
+  diagrams: {
+    glassRow: () => GlassRowView,
+    measuringGuide: () => MeasuringGuideView,
+    pressureChart: () => PressureChartView,
+    sleepTimeline: () => SleepTimelineView,
+  },
 };

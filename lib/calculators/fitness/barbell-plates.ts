@@ -1,4 +1,3 @@
-import type { ChartColor } from '@/constants/colors';
 import { ZERO, type DecimalValue } from '@/lib/numbers/decimal';
 import { createMessage, type NumberOutput, type TextOutput } from '@/lib/text/display-text';
 import {
@@ -26,7 +25,7 @@ const STANDARD_PLATE_WEIGHTS: Record<WeightUnit, number[]> = {
   pound: [45, 35, 25, 10, 5, 2.5],
 };
 const STANDARD_PAIR_COUNT = 10;
-const COMPETITION_COLORS: Record<WeightUnit, Partial<Record<number, ChartColor>>> = {
+const COMPETITION_COLORS: Record<WeightUnit, Partial<Record<number, PlateGroup['color']>>> = {
   kilogram: { 25: 'red', 20: 'blue', 15: 'amber', 10: 'green' },
   pound: { 55: 'red', 45: 'blue', 35: 'amber', 25: 'green' },
 };
@@ -143,10 +142,11 @@ export const barbellPlates = defineCalculator({
         weight: loadedWeight,
         plates: platesPerSide,
       }),
+      cardDetail: loadedWeight,
       getVisuals: () => [
         {
           type: 'barbell',
-          title: createMessage('outputs.platesPerSide'),
+          title: createMessage(selection.length > 0 ? 'outputs.platesPerSide' : 'labels.barOnly'),
           plateGroups: selection.map((stack) => createPlateGroup(stack, unit)),
           hasCollar: !collarWeight.isZero(),
         },

@@ -1,11 +1,11 @@
-import type { ChartColor } from '@/constants/colors';
+import type { CHART_COLORS } from '@/constants/colors';
 import type { DisplayText } from '@/lib/text/display-text';
 
 export type PlateGroup = {
   /** The number on the plate, without a unit. */
   label: DisplayText;
   legendLabel: DisplayText;
-  color: ChartColor;
+  color: keyof typeof CHART_COLORS;
   /** Sets the plate's diameter and thickness. */
   kilograms: number;
   count: number;

@@ -49,9 +49,10 @@ function describeEffort({ startPercent }: Zone): DisplayText {
   return createTextList([createIntegerOutput(startPercent), endPercent], '–');
 }
 
-function createZoneTable(zones: Zone[]): Table {
+function createZoneTable(zones: Zone[], title: DisplayText): Table {
   return {
     type: 'table',
+    title,
     headers: ['zone', 'effort', 'heartRate'].map((key) => createMessage(`labels.${key}`)),
     getRows: () =>
       zones.map((zone) => ({
@@ -81,6 +82,7 @@ export const heartRateZones = defineCalculator({
     }
 
     const zones = calculateZones(maximum, restingHeartRate);
+    const zoneMethod = createVerdictOutput(restingHeartRate > 0 ? 'heartRateReserve' : 'percentOfMaximum');
     const [, enduranceZone] = zones;
     const enduranceText = createMessage('insight', { range: describeRates(enduranceZone) });
     return {
@@ -88,13 +90,13 @@ export const heartRateZones = defineCalculator({
       outputs: {
         maximumHeartRate: createRateOutput(maximum),
         ...Object.fromEntries(zones.map((zone) => [zone.outputKey, createRateOutput(zone.minRate)])),
-        zoneMethod: createVerdictOutput(restingHeartRate > 0 ? 'heartRateReserve' : 'percentOfMaximum'),
+        zoneMethod,
       },
       summary: enduranceText,
-      detailKeys: ['zoneMethod'],
+      detailKeys: [],
       insight: enduranceText,
       cardDetail: createMessage('outputs.maximumHeartRate'),
-      getVisuals: () => [createZoneTable(zones)],
+      getVisuals: () => [createZoneTable(zones, zoneMethod)],
     };
   },
 });

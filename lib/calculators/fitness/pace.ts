@@ -5,7 +5,7 @@ import { convertQuantity } from '@/lib/units/convert';
 import type { Table, TableRow } from '../charts';
 import { createNote, defineCalculator, type ComputeContext } from '../define-calculator';
 import { defineChoiceInput, defineDurationInput, defineModeInput, defineQuantityInput } from '../inputs';
-import type { ParsedValues } from '../inputs/input';
+import type { ExampleContext, ParsedValues } from '../inputs/input';
 import {
   createClockOutput,
   createPaceOutput,
@@ -34,7 +34,11 @@ const elapsedTime = defineDurationInput({
   example: '0:50:00',
 });
 const paceInputs = {
-  pace: defineDurationInput({ minSeconds: 30, maxSeconds: 2 * SECONDS_PER_HOUR, example: '0:05:00' }),
+  pace: {
+    ...defineDurationInput({ minSeconds: 30, maxSeconds: 2 * SECONDS_PER_HOUR }),
+    getExample: ({ measurementSystem }: ExampleContext) =>
+      measurementSystem === 'us' ? '0:08:00' : '0:05:00',
+  },
   paceUnit: defineChoiceInput({ options: ['perKilometer', 'perMile'], usExample: 'perMile' }),
 };
 const inputs = {
@@ -122,11 +126,13 @@ export const pace = defineCalculator({
         : (['pacePerKilometer', 'pacePerMile'] as const);
     const primaryKey = { pace: paceKey, time: 'totalTime', distance: 'totalDistance' }[modeId];
     const givenKeys = (['totalDistance', 'totalTime', paceKey] as const).filter((key) => key !== primaryKey);
+    const summary = createTextList(givenKeys.map((key) => outputs[key]));
 
     return {
       primaryKey,
       outputs,
-      summary: createTextList(givenKeys.map((key) => outputs[key])),
+      summary,
+      cardDetail: summary,
       detailKeys: [otherPaceKey, 'speed'],
       notes: speed.greaterThan(MAX_RUNNING_KILOMETERS_PER_HOUR) ? [createNote('warning', 'tooFast')] : [],
       insight: createMessage(`insights.${paceKey}`, {

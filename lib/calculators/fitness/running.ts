@@ -16,7 +16,7 @@ export const RACE_KILOMETERS = {
 
 export const RACE_SHORTCUTS: Shortcut[] = Object.entries(RACE_KILOMETERS).map(([raceId, kilometers]) => ({
   value: { value: String(kilometers), unit: 'kilometer' },
-  label: createMessage(`options.${raceId}`),
+  label: createMessage(`shortcuts.${raceId}`),
 }));
 
 /** The US system keeps miles for metric races, such as a 10K. */

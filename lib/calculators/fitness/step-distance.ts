@@ -14,15 +14,17 @@ const DEFAULT_STEPS_PER_MINUTE = 100;
 const CALORIES_PER_KILOGRAM_KILOMETER = 0.5;
 const STEP_GOAL = 10_000;
 const STEP_MARKS = [5000, 7500, STEP_GOAL];
+/** Above this count the scale has grown so far that the marks would overlap. */
+const MAX_FULLY_MARKED_STEPS = 30_000;
 
 function createStepBar(stepCount: Decimal): ProgressBar {
+  const markValues = stepCount.greaterThan(MAX_FULLY_MARKED_STEPS) ? [STEP_GOAL] : STEP_MARKS;
   return {
     type: 'progressBar',
-    title: createMessage('outputs.totalSteps'),
     max: STEP_GOAL,
     segments: [{ value: stepCount.toNumber(), color: 'accent' }],
-    marks: STEP_MARKS.map((value) => ({ value, label: createIntegerOutput(value) })),
-    valueText: createIntegerOutput(stepCount),
+    marks: markValues.map((value) => ({ value, label: createIntegerOutput(value) })),
+    valueText: createIntegerOutput(stepCount, { unitLabel: 'steps' }),
   };
 }
 
@@ -86,6 +88,7 @@ export const stepDistance = defineCalculator({
       detailKeys: ['stepLength', 'walkingTime', 'activeCalories'],
       notes: measuredStepLength ? [] : [createNote('info', 'walkingOnly')],
       insight: createMessage('insight', { ...stepParameters, distance: totalDistance }),
+      cardDetail: isFromSteps ? totalSteps : totalDistance,
       getVisuals: () => [createStepBar(stepCount)],
     };
   },

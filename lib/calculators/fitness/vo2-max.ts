@@ -100,16 +100,18 @@ export const vo2Max = defineCalculator({
     const [, median] = percentiles;
     const scale = createScale(percentiles);
     const ratingId = findRatingId(scale, uptake);
+    const summary = createVerdictOutput(ratingId);
 
     return {
       primaryKey: 'vo2Max',
       outputs: {
         vo2Max: createNumberOutput(uptake, UPTAKE_FORMAT),
-        fitnessRating: createVerdictOutput(ratingId),
+        fitnessRating: summary,
         ageGroupMedian: createNumberOutput(median, UPTAKE_FORMAT),
         metabolicEquivalents: createNumberOutput(uptake.dividedBy(RESTING_UPTAKE), { fractionDigits: 1 }),
       },
-      summary: createVerdictOutput(ratingId),
+      summary,
+      cardDetail: summary,
       detailKeys: ['ageGroupMedian', 'metabolicEquivalents'],
       insight: createMessage(`insights.${ratingId}`, {
         value: createNumberOutput(uptake, { fractionDigits: 1 }),

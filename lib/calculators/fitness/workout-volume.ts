@@ -109,6 +109,7 @@ export const workoutVolume = defineCalculator({
     const setCount = countSets(sets);
     const loadedRepetitions = countRepetitions(sets.filter((row) => row.weight.greaterThan(0)));
     const changePercent = previousVolume && volume.dividedBy(previousVolume).minus(1).times(100);
+    const summary = describeEffort(sets);
 
     return {
       primaryKey: 'totalVolume',
@@ -122,7 +123,8 @@ export const workoutVolume = defineCalculator({
           changePercent &&
           createNumberOutput(changePercent, { unit: 'percent', fractionDigits: 1, isSigned: true }),
       },
-      summary: describeEffort(sets),
+      summary,
+      cardDetail: summary,
       detailKeys: ['averageLoad', 'changePercent'],
       insight: createMessage('insight', { count: setCount, volume: totalVolume }),
       getVisuals: () => [createVolumeBars(sets, createWeightOutput)],

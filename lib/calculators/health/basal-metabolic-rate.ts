@@ -70,6 +70,7 @@ export const basalMetabolicRate = defineCalculator({
         highEstimate: createCalorieOutput(rate.times(HIGH_ESTIMATE_FACTOR)),
       },
       summary: createTextList([kilojoules, createMessage(`options.${formula.id}`)]),
+      detailKeys: ['lowEstimate', 'highEstimate', 'hourlyEnergy'],
       insight: createMessage('insight', { calories: createCalorieOutput(rate) }),
       getVisuals: () => [createFormulaBars(rates, formula.id)],
     };

@@ -104,16 +104,18 @@ export const bodyFat = defineCalculator({
         displayUnit: getUnit('weight'),
         fractionDigits: 1,
       });
+    const summary = createVerdictOutput(categoryId);
 
     return {
       primaryKey: 'bodyFatPercent',
       outputs: {
         bodyFatPercent,
-        fatCategory: createVerdictOutput(categoryId),
+        fatCategory: summary,
         fatMass: createMassOutput(percent),
         leanMass: createMassOutput(Decimal.sub(100, percent)),
       },
-      summary: createVerdictOutput(categoryId),
+      summary,
+      cardDetail: summary,
       detailKeys: ['fatMass', 'leanMass'],
       notes: categoryId === 'veryLow' ? [createNote('warning', 'veryLow')] : [],
       insight: createMessage(`insights.${categoryId}`, { percent: bodyFatPercent }),

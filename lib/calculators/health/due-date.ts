@@ -1,5 +1,5 @@
 import { addDays, countDays, type CalendarDate } from '@/lib/dates/calendar-date';
-import { createMessage, createTextList, type DisplayText } from '@/lib/text/display-text';
+import { createMessage, createTextList } from '@/lib/text/display-text';
 import { createDateOutput, createIntegerOutput, createVerdictOutput } from '@/lib/text/outputs';
 import type { ProgressBar } from '../charts';
 import { createFieldError, createNote, defineCalculator } from '../define-calculator';
@@ -42,21 +42,23 @@ function classifyStage(age: number): string {
   return age <= AGE_AT_DUE_DATE ? 'thirdTrimester' : 'pastDueDate';
 }
 
-function createProgressBar(age: number, ageText: DisplayText, dueDate: CalendarDate): ProgressBar {
+function createProgressBar(age: number, dueDate: CalendarDate): ProgressBar {
   const createDateAtAge = (markAge: number) =>
     createDateOutput(addDays(dueDate, markAge - AGE_AT_DUE_DATE), 'monthDay');
   return {
     type: 'progressBar',
-    title: createMessage('labels.trimesters'),
     max: AGE_AT_DUE_DATE,
     segments: [{ value: age, color: 'accent' }],
-    marks: [SECOND_TRIMESTER_AGE, THIRD_TRIMESTER_AGE].map((value) => ({
+    marks: [
+      { value: SECOND_TRIMESTER_AGE, labelKey: 'labels.secondTrimester' },
+      { value: THIRD_TRIMESTER_AGE, labelKey: 'labels.thirdTrimester' },
+    ].map(({ value, labelKey }) => ({
       value,
-      label: createDateAtAge(value),
+      label: createMessage(labelKey, { date: createDateAtAge(value) }),
     })),
     startLabel: createDateAtAge(0),
     endLabel: createDateAtAge(AGE_AT_DUE_DATE),
-    valueText: ageText,
+    title: createMessage('labels.trimesters'),
   };
 }
 
@@ -120,7 +122,7 @@ export const dueDate = defineCalculator({
       notes: stageId === 'pastDueDate' ? [createNote('warning', 'pastDueDate')] : [],
       insight: createMessage('insight', { age: ageText, date: createDateOutput(date, 'monthDay') }),
       cardDetail: createMessage('outputs.dueDate'),
-      getVisuals: () => [createProgressBar(age, ageText, date)],
+      getVisuals: () => [createProgressBar(age, date)],
     };
   },
 });

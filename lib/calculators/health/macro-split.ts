@@ -37,6 +37,7 @@ function createGramOutput(grams: Decimal): NumberOutput {
 function createShareDonut(portions: Portion[]): Donut {
   return {
     type: 'donut',
+    title: createMessage('labels.shareOfCalories'),
     slices: portions.map(({ id, color, percent }) => ({
       label: createMessage(`outputs.${id}`),
       color,

@@ -63,6 +63,7 @@ export const sleepCycles = defineCalculator({
         shorterSleepTime: createTime(cycleCount - 1),
       },
       summary: createMessage(`summaries.${mode.id}`, { duration: sleepDuration }),
+      cardDetail: createMessage(`options.${mode.id}`),
       detailKeys: [],
       insight: createMessage(`insights.${mode.id}`, { recommendedTime, enteredTime }),
       getVisuals: () => [createTimeline()],

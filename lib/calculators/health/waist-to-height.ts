@@ -33,16 +33,18 @@ export const waistToHeight = defineCalculator({
     const maximumWaist = calculateMaximumHealthyWaist(height);
     const waistToHeightRatio = createNumberOutput(ratio, { fractionDigits: 2 });
     const waistFormat = { unit: 'centimeter', displayUnit: getUnit('waist'), fractionDigits: 1 } as const;
+    const summary = createVerdictOutput(categoryId);
 
     return {
       primaryKey: 'waistToHeightRatio',
       outputs: {
         waistToHeightRatio,
-        riskCategory: createVerdictOutput(categoryId),
+        riskCategory: summary,
         maximumHealthyWaist: createQuantityOutput(maximumWaist, waistFormat),
         waistAboveRange: createQuantityOutput(isAboveRange ? waist.minus(maximumWaist) : ZERO, waistFormat),
       },
-      summary: createVerdictOutput(categoryId),
+      summary,
+      cardDetail: summary,
       detailKeys: isAboveRange ? ['maximumHealthyWaist', 'waistAboveRange'] : ['maximumHealthyWaist'],
       notes: categoryId === 'low' ? [createNote('warning', 'possiblyUnderweight')] : [],
       insight: createMessage(`insights.${categoryId}`, { ratio: waistToHeightRatio }),
