@@ -69,8 +69,8 @@ export function SkirtLayoutView({ visual }: { visual: SkirtLayoutDiagram }): Rea
           strokeWidth={1.5}
         />
       ))}
-      <Path d={getRadiusPath(outerRadius, 0.2)} stroke={chartColors.blue} strokeWidth={2.5} />
-      <Path d={getRadiusPath(innerRadius, 0.7)} stroke={chartColors.orange} strokeWidth={2.5} />
+      <Path d={getRadiusPath(outerRadius, 0.15)} stroke={chartColors.blue} strokeWidth={2.5} />
+      <Path d={getRadiusPath(innerRadius, 0.85)} stroke={chartColors.orange} strokeWidth={2.5} />
       <ChartText
         text={formatText(visual.fabricWidthText)}
         transform={`translate(-8 ${Math.max(fabricY / 2, LABEL_MARGIN)}) rotate(-90)`}

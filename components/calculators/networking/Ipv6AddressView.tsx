@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { ChartCard } from '@/components/charts/ChartCard';
 import { Legend } from '@/components/charts/Legend';
 import { AppText } from '@/components/ui/AppText';
+import { StatTile } from '@/components/ui/StatTile';
 import { addOpacity } from '@/constants/app-theme';
 import { SPACING } from '@/constants/tokens';
+import { useFormatter } from '@/context/preferences';
 import { useTheme } from '@/context/theme-context';
 import type { Ipv6AddressDiagram } from '@/lib/calculators/networking/diagrams';
 
@@ -36,16 +38,28 @@ function Group({ digits, firstBit, fields }: GroupProps): ReactNode {
   );
 }
 
-export function Ipv6AddressView({ visual: { groups, fields } }: { visual: Ipv6AddressDiagram }): ReactNode {
+export function Ipv6AddressView({
+  visual: { groups, fields, addressOutputs },
+}: {
+  visual: Ipv6AddressDiagram;
+}): ReactNode {
+  const { translate, formatSegments } = useFormatter();
   return (
-    <ChartCard>
-      <View accessible role="img" aria-label={groups.join(':')} style={styles.groups}>
-        {groups.map((digits, index) => (
-          <Group key={index} digits={digits} firstBit={index * BITS_PER_GROUP} fields={fields} />
-        ))}
-      </View>
-      <Legend items={fields} />
-    </ChartCard>
+    <>
+      <ChartCard>
+        <View accessible role="img" aria-label={groups.join(':')} style={styles.groups}>
+          {groups.map((digits, index) => (
+            <Group key={index} digits={digits} firstBit={index * BITS_PER_GROUP} fields={fields} />
+          ))}
+        </View>
+        <Legend items={fields} />
+      </ChartCard>
+      {Object.entries(addressOutputs).map(([key, output]) => (
+        <View key={key}>
+          <StatTile label={translate(`outputs.${key}`)} segments={formatSegments(output)} />
+        </View>
+      ))}
+    </>
   );
 }
 

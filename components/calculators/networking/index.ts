@@ -1,8 +1,9 @@
 import type { CategoryComponents } from '@/components/calculator/category-components';
 import type { NetworkingDiagram } from '@/lib/calculators/networking/diagrams';
+import { BlockListView } from './BlockListView';
 import { Ipv6AddressView } from './Ipv6AddressView';
 
 export const NETWORKING_COMPONENTS: CategoryComponents<NetworkingDiagram> = {
   screens: {},
-  diagrams: { ipv6Address: () => Ipv6AddressView },
+  diagrams: { blockList: () => BlockListView, ipv6Address: () => Ipv6AddressView },
 };

@@ -4,6 +4,7 @@ import { ChartCard } from '@/components/charts/ChartCard';
 import { Divider } from '@/components/ui/Card';
 import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/tokens';
 import { useCalculatorSession } from '@/context/calculator-session';
@@ -60,39 +61,46 @@ function ColumnTitles({ ids }: { ids: readonly string[] }): ReactNode {
   );
 }
 
-export function PermissionGridView({ visual: { mode } }: { visual: PermissionGridDiagram }): ReactNode {
-  const { translate } = useFormatter();
+export function PermissionGridView({
+  visual: { mode, warning },
+}: {
+  visual: PermissionGridDiagram;
+}): ReactNode {
+  const { translate, formatText } = useFormatter();
   const styles = useStyles();
   const getLabel = (id: string): string => translate(`labels.${id}`);
   return (
-    <ChartCard>
-      <View style={styles.rows}>
-        <ColumnTitles ids={PERMISSION_IDS} />
-        {USER_CLASSES.map((userClass) => (
-          <View key={userClass.id} style={styles.row}>
-            <FittedText text={getLabel(userClass.id)} variant="strong" style={styles.rowTitle} />
-            {PERMISSION_IDS.map((id) => (
-              <BitCheckbox
-                key={id}
-                label={[userClass.id, id].map(getLabel).join(', ')}
-                mode={mode}
-                bit={userClass[id]}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
-      <Divider />
-      <View style={styles.rows}>
-        <ColumnTitles ids={Object.keys(SPECIAL_BITS)} />
-        <View style={styles.row}>
-          <FittedText text={getLabel('special')} variant="strong" style={styles.rowTitle} />
-          {Object.entries(SPECIAL_BITS).map(([id, bit]) => (
-            <BitCheckbox key={id} label={getLabel(id)} mode={mode} bit={bit} />
+    <>
+      <ChartCard>
+        <View style={styles.rows}>
+          <ColumnTitles ids={PERMISSION_IDS} />
+          {USER_CLASSES.map((userClass) => (
+            <View key={userClass.id} style={styles.row}>
+              <FittedText text={getLabel(userClass.id)} variant="strong" style={styles.rowTitle} />
+              {PERMISSION_IDS.map((id) => (
+                <BitCheckbox
+                  key={id}
+                  label={[userClass.id, id].map(getLabel).join(', ')}
+                  mode={mode}
+                  bit={userClass[id]}
+                />
+              ))}
+            </View>
           ))}
         </View>
-      </View>
-    </ChartCard>
+        <Divider />
+        <View style={styles.rows}>
+          <ColumnTitles ids={Object.keys(SPECIAL_BITS)} />
+          <View style={styles.row}>
+            <FittedText text={getLabel('special')} variant="strong" style={styles.rowTitle} />
+            {Object.entries(SPECIAL_BITS).map(([id, bit]) => (
+              <BitCheckbox key={id} label={getLabel(id)} mode={mode} bit={bit} />
+            ))}
+          </View>
+        </View>
+      </ChartCard>
+      {warning && <Notice tone="warning" text={formatText(warning)} />}
+    </>
   );
 }
 

@@ -10,8 +10,8 @@ import { CIRCLE_FRACTIONS, layOutOnNarrowFabric, layOutOnWideFabric } from './sk
 const LENGTH_OPTIONS = { units: ['centimeter', 'inch'], usUnit: 'inch', isHalfWidth: true } as const;
 
 function createLengthOutput(centimeters: Decimal, displayUnit: UnitId): NumberOutput {
-  const maxFractionDigits = displayUnit === 'inch' ? 2 : 1;
-  return createQuantityOutput(centimeters, { unit: 'centimeter', displayUnit, maxFractionDigits });
+  const fractionDigits = displayUnit === 'inch' ? 2 : 1;
+  return createQuantityOutput(centimeters, { unit: 'centimeter', displayUnit, fractionDigits });
 }
 
 /** Rounds up to a tenth of a meter, and shows yards, also rounded up, for fabric measured in inches. */
@@ -74,7 +74,11 @@ export const circleSkirt = defineCalculator({
           innerRadius: innerRadius.toNumber(),
           outerRadius: outerRadius.toNumber(),
           pieces,
-          fabricWidthText: createLengthOutput(fabricWidth, getUnit('fabricWidth')),
+          fabricWidthText: createQuantityOutput(fabricWidth, {
+            unit: 'centimeter',
+            displayUnit: getUnit('fabricWidth'),
+            maxFractionDigits: 1,
+          }),
           fabricLengthText: outputs.fabricLength,
           innerRadiusText: outputs.waistCuttingRadius,
           outerRadiusText: outputs.outerCuttingRadius,

@@ -1,9 +1,9 @@
 import { normalizeCharacters } from '@/lib/numbers/normalize-characters';
 import { createMessage, createTextList } from '@/lib/text/display-text';
 import { createIntegerOutput, createTextOutput } from '@/lib/text/outputs';
-import type { Table } from '../charts';
 import { createFieldError, defineCalculator } from '../define-calculator';
 import { defineTextInput, rejectValue, type ParseResult } from '../inputs';
+import type { BlockListDiagram } from './diagrams';
 import {
   ADDRESS_BIT_COUNT,
   createAddressOutput,
@@ -38,20 +38,18 @@ function listBlocks(startAddress: number, endAddress: number): Ipv4Network[] {
   return blocks;
 }
 
-function createBlockTable(blocks: Ipv4Network[]): Table {
+function createBlockList(blocks: Ipv4Network[]): BlockListDiagram {
   return {
-    type: 'table',
+    type: 'blockList',
     title: createMessage('outputs.cidrBlocks'),
-    headers: ['labels.block', 'labels.addressRange', 'labels.size'].map((key) => createMessage(key)),
-    getRows: () =>
-      blocks.map((block) => ({
-        cells: [
-          createTextOutput(formatCidr(block)),
-          createTextList([block.address, getLastAddress(block)].map(createAddressOutput), '\n'),
-          createIntegerOutput(getBlockSize(block.prefixLength)),
-        ],
-      })),
-    copyText: blocks.map(formatCidr).join('\n'),
+    blocks: blocks.map((block) => {
+      const size = getBlockSize(block.prefixLength);
+      const range = createTextList([block.address, getLastAddress(block)].map(createAddressOutput), ' – ');
+      return {
+        cidr: formatCidr(block),
+        details: [createTextList([range, createIntegerOutput(size, { unitLabel: 'addresses' })])],
+      };
+    }),
   };
 }
 
@@ -83,7 +81,7 @@ export const ipCidr = defineCalculator({
       summary,
       cardDetail: summary,
       detailKeys: ['coveringCidr', 'extraAddressCount'],
-      getVisuals: () => [createBlockTable(blocks)],
+      getVisuals: () => [createBlockList(blocks)],
     };
   },
 });

@@ -59,6 +59,7 @@ function createPowerOfTwoOutput(exponent: number): NumberOutput {
 function createAddressDiagram(
   { address, prefixLength }: Ipv6Network,
   subnetEndBit: number,
+  addressOutputs: Ipv6AddressDiagram['addressOutputs'],
 ): Ipv6AddressDiagram {
   const fields = [
     { labelKey: 'labels.prefixBits', color: 'accent', startBit: 0, endBit: prefixLength },
@@ -67,6 +68,7 @@ function createAddressDiagram(
   ] as const;
   return {
     type: 'ipv6Address',
+    addressOutputs,
     groups: listExpandedGroups(address),
     fields: fields
       .filter(({ startBit, endBit }) => endBit > startBit)
@@ -97,14 +99,17 @@ export const ipv6Prefix = defineCalculator({
     const subnetBitCount = subnetLength - prefixLength;
     const subnetCount = subnetBitCount >= 0 ? createPowerOfTwoOutput(subnetBitCount) : undefined;
     const addressType = createVerdictOutput(classifyAddress(address));
+    const addressOutputs = {
+      compressedAddress: createTextOutput(formatIpv6Address(address)),
+      expandedAddress: createTextOutput(listExpandedGroups(address).join(':')),
+      lastAddress: createTextOutput(formatIpv6Address(last)),
+    };
 
     return {
       primaryKey: 'networkCidr',
       outputs: {
         networkCidr: createTextOutput(`${formatIpv6Address(first)}/${prefixLength}`),
-        compressedAddress: createTextOutput(formatIpv6Address(address)),
-        expandedAddress: createTextOutput(listExpandedGroups(address).join(':')),
-        lastAddress: createTextOutput(formatIpv6Address(last)),
+        ...addressOutputs,
         addressCount: createPowerOfTwoOutput(IPV6_BIT_COUNT - prefixLength),
         subnetCount,
         addressType,
@@ -114,8 +119,8 @@ export const ipv6Prefix = defineCalculator({
           ? createTextList([addressType, createMessage('summary', { subnetLength })])
           : addressType,
       cardDetail: addressType,
-      detailKeys: ['compressedAddress', 'expandedAddress', 'lastAddress', 'addressCount', 'subnetCount'],
-      getVisuals: () => [createAddressDiagram(network, Math.max(prefixLength, subnetLength))],
+      detailKeys: ['addressCount', 'subnetCount'],
+      getVisuals: () => [createAddressDiagram(network, Math.max(prefixLength, subnetLength), addressOutputs)],
     };
   },
 });

@@ -47,13 +47,13 @@ describe('subnet-split', () => {
   });
 
   it('lists only 256 of 2^32 subnets', () => {
-    const [table] =
+    const [list] =
       evaluateValid('subnet-split', {
         network: '0.0.0.0/0',
         mode: 'bySubnetCount',
         requiredSubnetCount: '4294967296',
       }).getVisuals?.() ?? [];
-    expect(table.type === 'table' && table.getRows()).toHaveLength(256);
+    expect(list.type === 'blockList' && list.blocks).toHaveLength(256);
   });
 
   it('rejects a split beyond /32', () => {

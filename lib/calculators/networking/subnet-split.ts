@@ -1,6 +1,5 @@
 import { createMessage, createTextList } from '@/lib/text/display-text';
 import { createIntegerOutput, createTextOutput } from '@/lib/text/outputs';
-import type { Table } from '../charts';
 import {
   createFieldError,
   createNote,
@@ -9,10 +8,11 @@ import {
   type ComputeResult,
 } from '../define-calculator';
 import { defineIntegerInput, defineModeInput, defineRowsInput, defineTextInput } from '../inputs';
+import type { BlockListDiagram } from './diagrams';
 import {
   ADDRESS_BIT_COUNT,
-  createAddressOutput,
   formatCidr,
+  formatIpv4Address,
   getBlockSize,
   getHostRange,
   getNetworkAddress,
@@ -34,23 +34,23 @@ function getPrefixLengthForHosts(hostCount: number): number {
   return ADDRESS_BIT_COUNT - countRequiredBits(hostCount + 2);
 }
 
-function createSubnetTable(subnets: Ipv4Network[]): Table {
+function createSubnetList(titleKey: string, subnets: Ipv4Network[]): BlockListDiagram {
   return {
-    type: 'table',
-    title: createMessage('outputs.subnetCount'),
-    headers: ['labels.subnet', 'labels.hostRange', 'labels.broadcast'].map((key) => createMessage(key)),
-    getRows: () =>
-      subnets.map((subnet) => {
-        const { firstHost, lastHost, broadcastAddress } = getHostRange(subnet);
-        return {
-          cells: [
-            createTextOutput(formatCidr(subnet)),
-            createTextList([firstHost, lastHost].map(createAddressOutput), '\n'),
-            broadcastAddress === undefined ? createTextOutput('—') : createAddressOutput(broadcastAddress),
-          ],
-        };
-      }),
-    copyText: subnets.map(formatCidr).join('\n'),
+    type: 'blockList',
+    title: createMessage(titleKey),
+    blocks: subnets.map((subnet) => {
+      const { firstHost, lastHost, broadcastAddress } = getHostRange(subnet);
+      const details = [
+        createMessage('labels.hostRange', {
+          first: formatIpv4Address(firstHost),
+          last: formatIpv4Address(lastHost),
+        }),
+      ];
+      if (broadcastAddress !== undefined) {
+        details.push(createMessage('labels.broadcast', { address: formatIpv4Address(broadcastAddress) }));
+      }
+      return { cidr: formatCidr(subnet), details };
+    }),
   };
 }
 
@@ -82,7 +82,12 @@ function splitEqually(network: Ipv4Network, prefixLength: number): Calculation {
     cardDetail: summary,
     detailKeys: isTableTruncated ? ['firstSubnet', 'lastSubnet'] : [],
     notes: isTableTruncated ? [createNote('info', 'tableTruncated', { limit: MAX_TABLE_ROW_COUNT })] : [],
-    getVisuals: () => [createSubnetTable(Array.from({ length: rowCount }, (_, index) => getSubnet(index)))],
+    getVisuals: () => [
+      createSubnetList(
+        'outputs.subnetCount',
+        Array.from({ length: rowCount }, (_, index) => getSubnet(index)),
+      ),
+    ],
   };
 }
 
@@ -127,7 +132,7 @@ function splitByHostGroups(network: Ipv4Network, hostCounts: number[]): ComputeR
     summary,
     cardDetail: summary,
     detailKeys: [],
-    getVisuals: () => [{ ...createSubnetTable(subnets), title: createMessage('outputs.allocatedSubnets') }],
+    getVisuals: () => [createSubnetList('outputs.allocatedSubnets', subnets)],
   };
 }
 

@@ -21,7 +21,7 @@ type PeriodId = (typeof PERIOD_IDS)[number];
 
 const PERIOD_DAY_COUNTS: Record<PeriodId, number> = { day: 1, week: 7, month: 30, quarter: 90, year: 365 };
 const DOWNTIME_UNITS = ['day', 'hour', 'minute'] as const;
-const COMMON_TARGETS = ['99', '99.9', '99.95', '99.99', '99.999'];
+const COMMON_TARGETS = ['99', '99.9', '99.99', '99.999'];
 const TARGET_FRACTION_DIGITS = 10;
 
 function getPeriodSeconds(periodId: PeriodId): Decimal {

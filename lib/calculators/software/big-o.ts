@@ -119,7 +119,7 @@ export const bigO = defineCalculator({
     const comparisonCount = countOperations(comparisonClass, inputSize);
     const estimatedTime = createRunTimeOutput(count.dividedBy(operationsPerSecond));
     const largestSize = findLargestSize(complexityClass, operationsPerSecond);
-    const notation = createTextOutput(COMPLEXITY_NOTATIONS[complexityClass]);
+    const complexity = createTextOutput(COMPLEXITY_NOTATIONS[complexityClass]);
 
     return {
       primaryKey: 'operationCount',
@@ -131,8 +131,8 @@ export const bigO = defineCalculator({
         comparisonRatio: createRoundedOutput(comparisonCount.dividedBy(count)),
         largestSizePerSecond: largestSize && createIntegerOutput(largestSize),
       },
-      summary: createTextList([notation, estimatedTime]),
-      cardDetail: createMessage('labels.classAtSize', { notation, size: createIntegerOutput(inputSize) }),
+      summary: createTextList([complexity, estimatedTime]),
+      cardDetail: createMessage('labels.classAtSize', { complexity, size: createIntegerOutput(inputSize) }),
       detailKeys: ['comparisonRatio', 'largestSizePerSecond'],
       getVisuals: () => [
         createClassTable(inputSize, operationsPerSecond, [complexityClass, comparisonClass]),

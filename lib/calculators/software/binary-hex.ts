@@ -114,6 +114,13 @@ export const binaryHex = defineCalculator({
       },
       summary,
       cardDetail: summary,
+      detailKeys: [
+        ...(isDecimal ? [] : ['hexadecimalText']),
+        'binaryText',
+        'octalText',
+        'reinterpretedValue',
+        'byteSwappedText',
+      ],
       getVisuals: () => [
         { type: 'bitEditor', grid: createBitGrid(formatWordBits(pattern, bitCount), isSigned) },
       ],

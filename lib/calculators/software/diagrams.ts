@@ -5,7 +5,12 @@ import type { BitGrid } from '../charts';
 export type BitEditorDiagram = { type: 'bitEditor'; grid: BitGrid };
 
 /** Checkboxes that rewrite `permissions`. */
-export type PermissionGridDiagram = { type: 'permissionGrid'; mode: number };
+export type PermissionGridDiagram = {
+  type: 'permissionGrid';
+  mode: number;
+  /** Shown below the grid, where it cannot move a checkbox between two taps. */
+  warning?: DisplayText;
+};
 
 export type InstantTableDiagram = {
   type: 'instantTable';

@@ -1,6 +1,6 @@
-import { createTextList } from '@/lib/text/display-text';
+import { createMessage, createTextList } from '@/lib/text/display-text';
 import { createTextOutput, createVerdictOutput } from '@/lib/text/outputs';
-import { createNote, defineCalculator } from '../define-calculator';
+import { defineCalculator } from '../define-calculator';
 import { defineOptionalInput, defineTextInput } from '../inputs';
 import {
   formatOctalMode,
@@ -27,6 +27,7 @@ export const filePermissions = defineCalculator({
     const octalMode = formatOctalMode(mode);
     const symbolicMode = createTextOutput(formatSymbolicMode(mode));
     const riskId = classifyRisk(mode);
+    const warning = riskId === 'ordinary' ? undefined : createMessage(`notes.${riskId}`);
     const maskedOutputs =
       umask === undefined
         ? {}
@@ -47,8 +48,7 @@ export const filePermissions = defineCalculator({
       summary: createTextList([symbolicMode, createVerdictOutput(riskId)]),
       cardDetail: symbolicMode,
       detailKeys: ['symbolicMode', 'chmodCommand', 'maskedOctalMode', 'maskedSymbolicMode'],
-      notes: riskId === 'ordinary' ? [] : [createNote('warning', riskId)],
-      getVisuals: () => [{ type: 'permissionGrid', mode }],
+      getVisuals: () => [{ type: 'permissionGrid', mode, warning }],
     };
   },
 });

@@ -1,5 +1,5 @@
 import { Decimal } from '@/lib/numbers/decimal';
-import { createMessage, type DurationOutput } from '@/lib/text/display-text';
+import { createMessage, type DisplayText, type DurationOutput } from '@/lib/text/display-text';
 import {
   createDurationOutput,
   createIntegerOutput,
@@ -35,6 +35,13 @@ function createRoundedDuration(seconds: number): DurationOutput {
   return createDurationOutput(new Decimal(seconds).toSignificantDigits(SIGNIFICANT_DIGITS), {
     format: 'largestUnits',
   });
+}
+
+/** A power of ten reads better as 1,000 s than as 16 min 40 s. */
+function describeTimeTick(seconds: number): DisplayText {
+  return seconds < 1
+    ? createRoundedDuration(seconds)
+    : createNumberOutput(seconds, { unit: 'second', significantDigits: SIGNIFICANT_DIGITS });
 }
 
 function listRangeNotes(sizes: number[], targetSize: number): Note[] {
@@ -79,7 +86,7 @@ function createFitChart(measurements: Measurement[], fit: ComplexityFit, targetS
   return {
     type: 'lineChart',
     xAxis: { label: createMessage('inputs.inputSize'), isLogarithmic: true },
-    yAxis: { isLogarithmic: true, describeTick: createRoundedDuration },
+    yAxis: { isLogarithmic: true, describeTick: describeTimeTick },
     series,
     markers: [
       { ...getFittedPoint(fit, targetSize), label: createMessage('labels.estimate'), color: 'amber' },
@@ -141,6 +148,7 @@ export const timeComplexity = defineCalculator({
       },
       summary: createMessage('summary', { complexity: bestFitClass, size: createIntegerOutput(targetSize) }),
       cardDetail: bestFitClass,
+      detailKeys: ['growthExponent', 'secondBestFitClass', 'fitQuality', 'fitErrorPercent'],
       notes: listRangeNotes(sizes, targetSize),
       getVisuals: () => [createFitChart(measurements, bestFit, targetSize)],
     };

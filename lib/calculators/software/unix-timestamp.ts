@@ -126,7 +126,7 @@ export const unixTimestamp = defineCalculator({
       },
       summary: unit ? createTextList([weekday, createMessage(`readAs.${unit}`)]) : utcDateTime,
       cardDetail: isFromDate ? utcDateTime : weekday,
-      detailKeys: [isFromDate ? 'utcDateTime' : 'unixSeconds', 'unixMilliseconds', 'offsetDateTime'],
+      detailKeys: [...(isFromDate ? [] : ['unixSeconds']), 'unixMilliseconds', 'offsetDateTime'],
       notes: isInRange(BigInt(seconds), getSignedRange(32)) ? [] : [createNote('warning', 'overflows32Bits')],
       getVisuals: () => [{ type: 'instantTable', instant, offsetMinutes: utcOffset }],
     };
