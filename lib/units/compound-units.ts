@@ -31,7 +31,7 @@ const COMPOUND_UNITS: Partial<Record<UnitId, UnitId[]>> = {
   degree: ['degree', 'arc-minute', 'arc-second'],
 };
 
-const COLON_FORM_PATTERN = /^-?(?:\d+:)+\d+(?:[.,]\d+)?$/;
+const COLON_FORM_PATTERN = /^-?(?:\d+:)+\d+(?:\.\d+)?$/;
 const FEET_AND_INCHES_PATTERN = /^(-?\d+)['′] ?(\d{1,2}(?:[.,]\d+)?)["″”]?$/;
 
 /** Returns the units of the parts, largest first, or undefined when `unitId` has no compound form. */
@@ -56,17 +56,23 @@ function sumParts(partValues: Fraction[], partUnits: UnitId[]): ParsedCompoundAm
   return { isValid: true, value: total };
 }
 
-/** Reads "5:11", "-33:51:35.9" or 5'11" as an amount in `unitId`. Returns undefined for any other form. */
-export function parseCompoundAmount(text: string, unitId: UnitId): ParsedCompoundAmount | undefined {
+/** Returns a compound amount with colons and a decimal dot, or undefined when `text` has another form. */
+export function normalizeCompoundText(text: string, unitId: UnitId): string | undefined {
   const normalizedText = normalizeCharacters(text);
   const colonText =
     unitId === 'foot' ? normalizedText.replace(FEET_AND_INCHES_PATTERN, '$1:$2') : normalizedText;
-  if (!colonText.includes(':')) return undefined;
+  return colonText.includes(':') ? colonText.replace(',', '.') : undefined;
+}
+
+/** Reads "5:11", "-33:51:35.9" or 5'11" as an amount in `unitId`. Returns undefined for any other form. */
+export function parseCompoundAmount(text: string, unitId: UnitId): ParsedCompoundAmount | undefined {
+  const colonText = normalizeCompoundText(text, unitId);
+  if (colonText === undefined) return undefined;
 
   const partUnits = getCompoundUnits(unitId);
   if (!partUnits) return { isValid: false, failure: { reason: 'compoundNotSupported' } };
 
-  const partTexts = colonText.replace('-', '').replace(',', '.').split(':');
+  const partTexts = colonText.replace('-', '').split(':');
   const isWellFormed =
     colonText.length <= MAX_NUMBER_TEXT_LENGTH &&
     COLON_FORM_PATTERN.test(colonText) &&
