@@ -1,7 +1,7 @@
 import { Decimal } from '@/lib/numbers/decimal';
 import type { ToleranceColor } from './color-code';
 
-export type PreferredSeries = {
+type PreferredSeries = {
   /** One decade, ascending, as whole numbers of `digitCount` digits. */
   values: number[];
   digitCount: number;

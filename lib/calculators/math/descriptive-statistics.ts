@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-export type QuartileMethod = 'interpolated' | 'medianOfHalves';
+type QuartileMethod = 'interpolated' | 'medianOfHalves';
 
 export type SampleSummary = {
   count: number;

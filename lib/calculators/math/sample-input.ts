@@ -11,7 +11,7 @@ import { acceptValue, defineTextInput, mapParseResult, rejectValue, type ParseRe
 import { quoteChunk } from './quote-chunk';
 
 /** Each value is an integer × 10^`exponent`. Integers are exact, and far faster than 10,000 decimals. */
-export type Sample = { integers: bigint[]; exponent: number };
+type Sample = { integers: bigint[]; exponent: number };
 
 const MAX_VALUE_COUNT = 10_000;
 const MAX_VALUE_EXPONENT = 15;
