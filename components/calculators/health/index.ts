@@ -1,4 +1,5 @@
 import type { CategoryComponents } from '@/components/calculator/category-components';
+import { PeriodScreen } from '@/components/period/PeriodScreen';
 import type { HealthDiagram } from '@/lib/calculators/health/diagrams';
 import { GlassRowView } from './GlassRowView';
 import { MeasuringGuideView } from './MeasuringGuideView';
@@ -6,7 +7,7 @@ import { PressureChartView } from './PressureChartView';
 import { SleepTimelineView } from './SleepTimelineView';
 
 export const HEALTH_COMPONENTS: CategoryComponents<HealthDiagram> = {
-  screens: {},
+  screens: { period: () => PeriodScreen },
   diagrams: {
     glassRow: () => GlassRowView,
     measuringGuide: () => MeasuringGuideView,
