@@ -9,7 +9,7 @@ import {
   type OutputValue,
 } from '@/lib/text/display-text';
 import { isUnitId, type UnitId } from '@/lib/units/unit-table';
-import { isQuantityValue, type FormValue, type FormValues } from './form-values';
+import { getValueAtPath, isQuantityValue, type FormValues } from './form-values';
 import type { FieldError, Inputs, MeasurementSystem, ParsedValues } from './inputs/input';
 import { parseInputs } from './inputs/input-group';
 import type { Visual } from './visuals';
@@ -107,11 +107,7 @@ export function createMissingRate(
 }
 
 function getUnitAtPath(formValues: FormValues, path: string): UnitId {
-  const [key, rowIndex, fieldKey] = path.split('.');
-  const outerValue = formValues[key];
-  const value: FormValue | undefined = Array.isArray(outerValue)
-    ? outerValue[Number(rowIndex)]?.[fieldKey]
-    : outerValue;
+  const value = getValueAtPath(formValues, path);
   if (isQuantityValue(value) && isUnitId(value.unit)) return value.unit;
   throw new Error(`Expected a quantity at path=${path}`);
 }

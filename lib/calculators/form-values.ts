@@ -23,3 +23,9 @@ export function getFieldRows(value: FormValue | undefined): FormValues[] {
 export function isEmptyField(value: FormValue | undefined): boolean {
   return getFieldText(value).trim() === '';
 }
+
+/** `path` is a key, or the key, row index and field key of a row's field: 'sets.0.weight'. */
+export function getValueAtPath(values: FormValues, path: string): FormValue | undefined {
+  const [key, rowIndex, fieldKey] = path.split('.');
+  return fieldKey === undefined ? values[key] : getFieldRows(values[key])[Number(rowIndex)]?.[fieldKey];
+}

@@ -69,6 +69,12 @@ const getCurrencyPatterns = memoize((localeAndCurrency: string): [string, string
   return [formatPattern(1), formatPattern(-1)];
 });
 
+/** Money has 2 decimals unless `precision` states a rule. */
+export function getMoneyPrecision(precision: Precision): Precision {
+  const rule = precision.fractionDigits ?? precision.maxFractionDigits ?? precision.significantDigits;
+  return rule === undefined ? { fractionDigits: 2 } : precision;
+}
+
 export function formatMoney(
   value: DecimalValue,
   locale: string,

@@ -47,13 +47,15 @@ const outputVariants = v.variant('type', [
   v.object({ ...baseEntries, type: v.literal('verdict'), value: v.string() }),
 ]);
 
+export const messageSchema = v.object({
+  type: v.literal('message'),
+  key: v.string(),
+  parameters: v.optional(v.record(v.string(), v.union([v.string(), v.number(), displayTextSchema]))),
+});
+
 const displayTextVariants = v.variant('type', [
   outputVariants,
-  v.object({
-    type: v.literal('message'),
-    key: v.string(),
-    parameters: v.optional(v.record(v.string(), v.union([v.string(), v.number(), displayTextSchema]))),
-  }),
+  messageSchema,
   v.object({ type: v.literal('list'), items: v.array(displayTextSchema), separator: v.string() }),
 ]);
 

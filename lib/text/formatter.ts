@@ -1,7 +1,12 @@
 import type { i18n as I18n } from 'i18next';
 import { formatDate, formatTime } from '@/lib/dates/format-date';
 import { Decimal } from '@/lib/numbers/decimal';
-import { formatMoney, formatNumber, localizeDecimalSeparator } from '@/lib/numbers/format-number';
+import {
+  formatMoney,
+  formatNumber,
+  getMoneyPrecision,
+  localizeDecimalSeparator,
+} from '@/lib/numbers/format-number';
 import { NO_BREAK_SPACE } from '@/lib/numbers/number-symbols';
 import type { DisplayText, DurationOutput, Message, NumberOutput, OutputValue } from './display-text';
 import { formatClockDuration, splitIntoHoursAndMinutes, splitIntoLargestUnits } from './split-duration';
@@ -83,8 +88,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
       case 'duration':
         return formatDurationSegments(output);
       case 'money': {
-        const hasPrecision = output.maxFractionDigits !== undefined || output.significantDigits !== undefined;
-        const precision = hasPrecision ? output : { fractionDigits: output.fractionDigits ?? 2 };
+        const precision = getMoneyPrecision(output);
         return [
           createValueSegment(
             formatMoney(output.value, locale, output.currencyCode ?? currencyCode, precision),
