@@ -21,6 +21,7 @@ const createScreenProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
+  transform: { '\\.mjs$': 'babel-jest' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/testing/set-up-screen-tests.ts'],
 });
 

@@ -24,17 +24,21 @@ export type CategoryComponents<Diagram extends { type: string }> = {
   diagrams: VisualComponents<Diagram>;
 };
 
-export const CATEGORY_COMPONENTS = {
-  finance: FINANCE_COMPONENTS,
-  health: HEALTH_COMPONENTS,
-  fitness: FITNESS_COMPONENTS,
-  travel: TRAVEL_COMPONENTS,
-  home: HOME_COMPONENTS,
-  vehicle: VEHICLE_COMPONENTS,
-  electronics: ELECTRONICS_COMPONENTS,
-  math: MATH_COMPONENTS,
-  networking: NETWORKING_COMPONENTS,
-  software: SOFTWARE_COMPONENTS,
-  fashion: FASHION_COMPONENTS,
-  utility: UTILITY_COMPONENTS,
+const COMPONENT_GETTERS = {
+  finance: () => FINANCE_COMPONENTS,
+  health: () => HEALTH_COMPONENTS,
+  fitness: () => FITNESS_COMPONENTS,
+  travel: () => TRAVEL_COMPONENTS,
+  home: () => HOME_COMPONENTS,
+  vehicle: () => VEHICLE_COMPONENTS,
+  electronics: () => ELECTRONICS_COMPONENTS,
+  math: () => MATH_COMPONENTS,
+  networking: () => NETWORKING_COMPONENTS,
+  software: () => SOFTWARE_COMPONENTS,
+  fashion: () => FASHION_COMPONENTS,
+  utility: () => UTILITY_COMPONENTS,
 } satisfies Record<CategoryId, unknown>;
+
+export function getCategoryComponents(categoryId: CategoryId): CategoryComponents<never> {
+  return COMPONENT_GETTERS[categoryId]();
+}

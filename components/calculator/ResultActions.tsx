@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { SPACING } from '@/constants/tokens';
+import { useCalculatorSession, useSessionState } from '@/context/calculator-session';
+import { useLiveQuery } from '@/context/database';
+import { useFormatter } from '@/context/preferences';
+import { useCopyText } from '@/context/use-copy-text';
+import type { ValidEvaluation } from '@/lib/calculators/define-calculator';
+import { listPinnedCalculatorIds } from '@/lib/database/dashboard-cards';
+import { formatPlainValue } from '@/lib/text/plain-value';
+import { MissingRatePrompt } from './MissingRatePrompt';
+import { useSaveResult } from './use-save-result';
+
+type Props = {
+  /** Defaults to the primary value without grouping or unit. */
+  getCopyText?: (evaluation: ValidEvaluation) => string;
+};
+
+/** Save, Pin and Copy for a GradientPanel, or the prompt to add a missing exchange rate. */
+export function ResultActions({ getCopyText }: Props): ReactNode {
+  const { t } = useTranslation('calculator');
+  const { calculatorId, store } = useCalculatorSession();
+  const formatter = useFormatter();
+  const copyText = useCopyText();
+  const { saveCurrentResult, pinCurrentResult } = useSaveResult();
+  const status = useSessionState((state) => state.evaluation.status);
+  const isPinned = useLiveQuery(listPinnedCalculatorIds).data?.includes(calculatorId);
+
+  function copyResult(): void {
+    const { evaluation } = store.getState();
+    if (evaluation.status !== 'ok') return;
+    copyText(
+      getCopyText?.(evaluation) ??
+        formatPlainValue(evaluation.outputs[evaluation.primaryKey], formatter).value,
+    );
+  }
+
+  if (status === 'missingRate') return <MissingRatePrompt />;
+  const isDisabled = status !== 'ok';
+  return (
+    <View style={styles.actions}>
+      <View style={styles.buttons}>
+        <Button
+          variant="gradientPrimary"
+          icon="bookmark-outline"
+          label={t('actions.save')}
+          disabled={isDisabled}
+          onPress={saveCurrentResult}
+        />
+        <Button
+          variant="gradientSecondary"
+          icon={isPinned ? 'checkmark' : 'pin-outline'}
+          label={t(isPinned ? 'actions.pinned' : 'actions.pin')}
+          disabled={isDisabled}
+          onPress={pinCurrentResult}
+        />
+      </View>
+      <IconButton
+        icon="copy-outline"
+        variant="plain"
+        color="onGradient"
+        label={t('actions.copyResult')}
+        disabled={isDisabled}
+        onPress={copyResult}
+      />
+    </View>
+  );
+}
+
+export function CompactSaveButton(): ReactNode {
+  const { t } = useTranslation('calculator');
+  const { saveCurrentResult } = useSaveResult();
+  const hasResult = useSessionState((state) => state.evaluation.status === 'ok');
+  return (
+    <IconButton
+      icon="bookmark-outline"
+      variant="plain"
+      color="onGradient"
+      label={t('actions.saveResult')}
+      disabled={!hasResult}
+      onPress={saveCurrentResult}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'flex-end', marginTop: 10, marginRight: -SPACING.md },
+  buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});
