@@ -77,8 +77,12 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekdayIndexOfDayNumber(dayNumber: number): number {
+  return (((dayNumber + EPOCH_WEEKDAY_INDEX) % 7) + 7) % 7;
+}
+
 export function getWeekdayIndex(date: CalendarDate): number {
-  return (((getDayNumber(date) + EPOCH_WEEKDAY_INDEX) % 7) + 7) % 7;
+  return getWeekdayIndexOfDayNumber(getDayNumber(date));
 }
 
 /** Returns the date of an instant in the device's time zone. */
