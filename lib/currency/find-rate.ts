@@ -1,8 +1,10 @@
 import { countDays, getLocalDate, type CalendarDate } from '@/lib/dates/calendar-date';
 import { Decimal } from '@/lib/numbers/decimal';
 
+export type CurrencyPair = { from: string; to: string };
+
 /** 1 `from` = `rate` `to`. `updatedAt` is an ISO date-time. */
-export type CurrencyRate = { from: string; to: string; rate: string; updatedAt: string };
+export type CurrencyRate = CurrencyPair & { rate: string; updatedAt: string };
 
 export type ResolvedRate = {
   source: 'sameCurrency' | 'direct' | 'inverse';
@@ -25,15 +27,24 @@ export function isRateStale(row: CurrencyRate, today: CalendarDate): boolean {
   return getRateAgeDays(row, today) > MAX_FRESH_AGE_DAYS;
 }
 
+/** Returns the row of exactly this ordered pair. */
+export function findRateRow(
+  rates: readonly CurrencyRate[],
+  from: string,
+  to: string,
+): CurrencyRate | undefined {
+  return rates.find((row) => row.from === from && row.to === to);
+}
+
 export function findRate(rates: readonly CurrencyRate[], from: string, to: string): ResolvedRate | undefined {
   if (from === to) return { source: 'sameCurrency', rate: new Decimal(1), convert: (amount) => amount };
 
-  const direct = rates.find((row) => row.from === from && row.to === to);
+  const direct = findRateRow(rates, from, to);
   if (direct) {
     const rate = new Decimal(direct.rate);
     return { source: 'direct', row: direct, rate, convert: (amount) => amount.times(rate) };
   }
-  const inverse = rates.find((row) => row.from === to && row.to === from);
+  const inverse = findRateRow(rates, to, from);
   if (!inverse) return undefined;
   const convert = (amount: Decimal): Decimal => amount.dividedBy(inverse.rate);
   return { source: 'inverse', row: inverse, rate: convert(new Decimal(1)), convert };

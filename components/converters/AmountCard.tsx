@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+import { PixelRatio, View } from 'react-native';
+import { FieldError, type FieldTexts } from '@/components/form/FieldFrame';
+import { KeypadInput, type KeypadInputProps } from '@/components/keypad/KeypadInput';
+import { AppText } from '@/components/ui/AppText';
+import { useCardStyles } from '@/components/ui/Card';
+import { estimateTextWidth, fitFontSize } from '@/components/ui/text-width';
+import { useMeasuredWidth } from '@/components/ui/use-measured-width';
+import { RADIUS, SPACING, TEXT_VARIANTS } from '@/constants/tokens';
+import { createStylesHook } from '@/context/theme-context';
+
+type Props = Omit<FieldTexts, 'hint'> &
+  Pick<KeypadInputProps, 'value' | 'onChangeText' | 'layout'> & {
+    /** The pill that chooses the source unit or currency. */
+    picker: ReactNode;
+    /** Opens with the keypad, so that typing needs no first tap. */
+    autoFocus: boolean;
+  };
+
+const MIN_FONT_SIZE = 16;
+/** KeypadInput's own limit. */
+const MAX_FONT_SCALE = 1.6;
+
+/** The upper half of a converter. */
+export function AmountCard({
+  picker,
+  echo,
+  error,
+  autoFocus,
+  onChangeText,
+  ...inputProps
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { surface } = useCardStyles();
+  const [isActive, setIsActive] = useState(autoFocus);
+  // Swap and Reset replace the text. A new input then selects it whole, where the old caret would be misplaced.
+  const [input, setInput] = useState({ text: inputProps.value, key: 0 });
+  if (input.text !== inputProps.value) setInput({ text: inputProps.value, key: input.key + 1 });
+  const [width, handleLayout] = useMeasuredWidth();
+  const textWidth = estimateTextWidth(inputProps.value) * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+  const fontSize = fitFontSize(textWidth, width, MIN_FONT_SIZE, TEXT_VARIANTS.result.size);
+
+  return (
+    <View style={[surface, styles.card, isActive && styles.active, error !== undefined && styles.invalid]}>
+      <View style={styles.header}>
+        {picker}
+        {echo && !error ? (
+          <AppText testID="amount-echo" variant="label" color="secondaryText" style={styles.echo}>
+            {echo}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={styles.inputRow} onLayout={handleLayout}>
+        <KeypadInput
+          key={input.key}
+          {...inputProps}
+          autoFocus={isActive}
+          onChangeText={(text) => {
+            setInput({ ...input, text });
+            onChangeText(text);
+          }}
+          placeholder="0"
+          onActiveChange={setIsActive}
+          style={[styles.input, { fontSize }]}
+        />
+      </View>
+      {error ? <FieldError text={error} /> : null}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, fonts }) => ({
+  card: {
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xl,
+    paddingHorizontal: 19,
+    borderRadius: RADIUS.panel,
+    borderBottomLeftRadius: SPACING.sm,
+    borderBottomRightRadius: SPACING.sm,
+  },
+  active: { borderColor: colors.accent },
+  invalid: { borderColor: colors.error },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  echo: { flexGrow: 1, textAlign: 'right' },
+  inputRow: { flexDirection: 'row' },
+  input: { ...fonts.bold, minHeight: 50, textAlign: 'right' },
+}));
