@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MonthGrid } from '@/components/charts/MonthGrid';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
 import { useToday } from '@/context/clock';
@@ -73,10 +73,10 @@ export function ForecastCalendar({ forecast, onSelectDate }: Props): ReactNode {
               {formatDate(month, locale, 'monthYear')}
             </AppText>
             {index === 0 && hasEarlierLog && (
-              <IconButton
+              <Button
                 icon="chevron-up"
-                variant="plain"
-                color="accent"
+                variant="text"
+                text={t('calendar.earlier')}
                 label={t('calendar.earlierMonth')}
                 onPress={() => setEarlierMonthCount(earlierMonthCount + 1)}
               />
@@ -93,7 +93,12 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 10 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  monthHeader: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
-  monthTitle: { flex: 1, marginLeft: SPACING.md },
+  monthHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+  },
+  monthTitle: { flex: 1 },
   day: { alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

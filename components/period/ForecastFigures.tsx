@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { StatTile } from '@/components/ui/StatTile';
 import { TileGrid } from '@/components/ui/TileGrid';
@@ -41,9 +43,15 @@ export function ForecastFigures({ forecast }: { forecast: Forecast<PeriodLog> })
           <StatTile key={label} label={label} segments={formatSegments(value)} />
         ))}
       </TileGrid>
+      {/* The footer has this note too, but the calendar puts it several screens below the fertile window. */}
+      <AppText variant="caption" color="secondaryText" style={styles.disclaimer}>
+        {translate('disclaimer')}
+      </AppText>
       {irregularCount > 0 && (
         <Notice tone="warning" text={t('log.irregularNote', { count: irregularCount })} />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ disclaimer: { textAlign: 'center' } });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController, useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/tokens';
 import { useLiveQuery } from '@/context/database';
 import { useFormatter } from '@/context/preferences';
+import { hideSnackbar } from '@/context/snackbar';
 import { getEntry } from '@/lib/database/track-entries';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { formatDate } from '@/lib/dates/format-date';
@@ -99,6 +100,9 @@ export function EntrySheet({ track, target, onClose }: Props): ReactNode {
     defaultValues: { date: target.date, text: formatValueField(target.value, locale) },
   });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  // The previous entry's Undo would lie over the keypad.
+  useEffect(hideSnackbar, []);
 
   function requestClose(): void {
     if (form.getFieldState('text').isDirty) setIsConfirmingDiscard(true);

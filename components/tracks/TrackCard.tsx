@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { NO_VALUE_SEGMENTS, ValueText } from '@/components/ui/ValueText';
 import { RADIUS, SPACING } from '@/constants/tokens';
 import { createStylesHook } from '@/context/theme-context';
+import { NO_BREAK_SPACE } from '@/lib/numbers/number-symbols';
 import { getGoalProgress } from '@/lib/tracks/goal';
 import { getTrackStyle, type TrackSummary } from '@/lib/tracks/track';
 import { EntrySheet, type EntryTarget } from './EntrySheet';
@@ -29,7 +30,7 @@ export function TrackCard({ summary }: { summary: TrackSummary }): ReactNode {
   const { status, ratio } = getGoalProgress(track, today.value);
   const valueSegments =
     today.value === undefined ? NO_VALUE_SEGMENTS : [{ text: texts.formatValue(today.value), isUnit: false }];
-  const goalSegment = { text: ` / ${texts.formatAmount(track.goal)}`, isUnit: true };
+  const goalSegment = { text: ` /${NO_BREAK_SPACE}${texts.formatAmount(track.goal)}`, isUnit: true };
   const streakText = t('days', { count: currentStreak });
   const streakColor = currentStreak > 0 ? 'warning' : 'secondaryText';
 
