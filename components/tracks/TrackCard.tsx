@@ -71,13 +71,15 @@ export function TrackCard({ summary }: { summary: TrackSummary }): ReactNode {
             </AppText>
           </View>
         </View>
-        {!isMeasurement && <QuickAddButtons summary={summary} variant="tinted" maxCount={1} />}
-        <Button
-          variant="tinted"
-          text={t('entry.log')}
-          label={t('entry.logTrack', { name: texts.name })}
-          onPress={() => setEntryTarget(today)}
-        />
+        <View style={styles.buttons}>
+          {!isMeasurement && <QuickAddButtons summary={summary} variant="tinted" maxCount={1} />}
+          <Button
+            variant="tinted"
+            text={t('entry.log')}
+            label={t('entry.logTrack', { name: texts.name })}
+            onPress={() => setEntryTarget(today)}
+          />
+        </View>
       </View>
       {entryTarget && (
         <EntrySheet track={track} target={entryTarget} onClose={() => setEntryTarget(undefined)} />
@@ -104,6 +106,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
   progress: { flex: 1, minWidth: 96, gap: 6, marginRight: SPACING.xs, paddingTop: SPACING.xs },
   bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.track, overflow: 'hidden' },
   fill: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.accent },

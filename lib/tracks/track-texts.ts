@@ -51,7 +51,9 @@ export function createTrackTexts(
   function formatAmountSegments(value: number): TextSegment[] {
     const valueSegment = { text: formatValue(value), isUnit: false };
     const unitText = unit.type === 'currency' ? '' : formatUnit(value);
-    return unitText ? [valueSegment, { text: NO_BREAK_SPACE + unitText, isUnit: true }] : [valueSegment];
+    // A symbol stays with its number; a word may be long, so it can wrap.
+    const space = unit.type === 'physical' ? NO_BREAK_SPACE : ' ';
+    return unitText ? [valueSegment, { text: space + unitText, isUnit: true }] : [valueSegment];
   }
 
   return {
