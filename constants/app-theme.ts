@@ -40,8 +40,9 @@ export function addOpacity(color: string, opacity: number): string {
 }
 
 function createTheme({ scheme, accentId, typefaceId }: ThemeOptions): Theme {
-  const { deep, light, [scheme]: accent } = ACCENTS[accentId];
+  const { deep, light, dark, darkenedLight = light } = ACCENTS[accentId];
   const isDark = scheme === 'dark';
+  const accent = isDark ? dark : darkenedLight;
   const chartEntries = Object.entries(CHART_COLORS).map(([name, pair]) => [name, pair[isDark ? 1 : 0]]);
   return {
     scheme,
@@ -56,7 +57,7 @@ function createTheme({ scheme, accentId, typefaceId }: ThemeOptions): Theme {
     },
     chartColors: { ...Object.fromEntries(chartEntries), accent, mutedAccent: addOpacity(accent, 0.35) },
     gradient: [deep, light],
-    fonts: TYPEFACES[typefaceId].styles,
+    fonts: TYPEFACES[typefaceId],
   };
 }
 

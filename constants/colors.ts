@@ -2,18 +2,26 @@ import type { CategoryId } from './categories';
 
 export type ColorScheme = 'light' | 'dark';
 
-/** `deep` starts the result gradient, which ends at `light` in both schemes. */
-export const ACCENTS: Record<CategoryId, { light: string; deep: string; dark: string }> = {
+type Accent = {
+  light: string;
+  dark: string;
+  /** Starts the result gradient, which ends at `light` in both schemes. */
+  deep: string;
+  /** Replaces `light` outside the gradient, where `light` on its own tint has a contrast below 4.5. */
+  darkenedLight?: string;
+};
+
+export const ACCENTS: Record<CategoryId, Accent> = {
   utility: { light: '#4F46E5', deep: '#312E81', dark: '#A5B4FC' },
-  finance: { light: '#047857', deep: '#064E3B', dark: '#34D399' },
+  finance: { light: '#047857', deep: '#064E3B', dark: '#34D399', darkenedLight: '#056F51' },
   health: { light: '#BE185D', deep: '#831843', dark: '#F472B6' },
-  fitness: { light: '#C2410C', deep: '#7C2D12', dark: '#FB923C' },
+  fitness: { light: '#C2410C', deep: '#7C2D12', dark: '#FB923C', darkenedLight: '#B03C0E' },
   travel: { light: '#0369A1', deep: '#0C4A6E', dark: '#38BDF8' },
-  home: { light: '#A16207', deep: '#713F12', dark: '#FACC15' },
+  home: { light: '#A16207', deep: '#713F12', dark: '#FACC15', darkenedLight: '#8F560A' },
   vehicle: { light: '#1D4ED8', deep: '#1E3A8A', dark: '#60A5FA' },
-  electronics: { light: '#4D7C0F', deep: '#365314', dark: '#A3E635' },
+  electronics: { light: '#4D7C0F', deep: '#365314', dark: '#A3E635', darkenedLight: '#467010' },
   math: { light: '#6D28D9', deep: '#4C1D95', dark: '#A78BFA' },
-  networking: { light: '#0E7490', deep: '#164E63', dark: '#22D3EE' },
+  networking: { light: '#0E7490', deep: '#164E63', dark: '#22D3EE', darkenedLight: '#106C87' },
   software: { light: '#475569', deep: '#1E293B', dark: '#94A3B8' },
   fashion: { light: '#86198F', deep: '#581C87', dark: '#E879F9' },
 };

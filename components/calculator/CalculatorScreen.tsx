@@ -1,10 +1,6 @@
 import { createElement, type ReactNode } from 'react';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { Deferred } from '@/components/ui/Deferred';
-import { QueryStatus } from '@/components/ui/QueryStatus';
-import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StackHeader } from '@/components/ui/StackHeader';
+import { QueryScreen } from '@/components/shell/QueryScreen';
 import { CalculatorSessionProvider } from '@/context/calculator-session';
 import { useLiveQuery } from '@/context/database';
 import { useLastInputs, usePreferences } from '@/context/preferences';
@@ -14,11 +10,8 @@ import type { FormValues } from '@/lib/calculators/form-values';
 import { findRegisteredCalculator, type RegisteredCalculator } from '@/lib/calculators/registry';
 import { parseJson } from '@/lib/database/parse-json';
 import { findResult } from '@/lib/database/saved-results';
-import { CalculatorForm } from './CalculatorForm';
-import { CalculatorLayout } from './CalculatorLayout';
 import { getCategoryComponents } from './category-components';
-import { ResultDetails } from './ResultDetails';
-import { ResultPanel } from './ResultPanel';
+import { FormScreen } from './FormScreen';
 
 type SessionProps = {
   calculator: RegisteredCalculator;
@@ -27,21 +20,9 @@ type SessionProps = {
   children?: ReactNode;
 };
 
-function GeneralScreen(): ReactNode {
-  return (
-    <CalculatorLayout>
-      <ResultPanel />
-      <CalculatorForm />
-      <Deferred>
-        <ResultDetails />
-      </Deferred>
-    </CalculatorLayout>
-  );
-}
-
 function Session({ calculator: { id, categoryId }, children, ...props }: SessionProps): ReactNode {
   const { locale } = usePreferences();
-  const screen = getCategoryComponents(categoryId).screens[id]?.() ?? GeneralScreen;
+  const screen = getCategoryComponents(categoryId).screens[id]?.() ?? FormScreen;
   // Typed text belongs to the locale that it was typed in, so a new locale starts a new session.
   return (
     <AccentProvider accentId={categoryId}>
@@ -55,17 +36,8 @@ function Session({ calculator: { id, categoryId }, children, ...props }: Session
 
 function SavedResultSession({ resultId, ...props }: SessionProps & { resultId: string }): ReactNode {
   const query = useLiveQuery(findResult, resultId);
-  if (query.data === undefined) {
-    return (
-      <ScreenLayout>
-        <StackHeader title="" />
-        <ScrollContent>
-          <QueryStatus query={query} />
-        </ScrollContent>
-      </ScreenLayout>
-    );
-  }
-  if (query.data?.calculatorId !== props.calculator.id) return <NotFoundScreen />;
+  if (!query.data) return <QueryScreen query={query} />;
+  if (query.data.calculatorId !== props.calculator.id) return <NotFoundScreen />;
   return <Session {...props} initialInputs={query.data.inputs} currencyCode={query.data.currencyCode} />;
 }
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACING } from '@/constants/tokens';
+import { estimateTextWidth } from '@/components/ui/text-width';
+import { SPACING, TEXT_VARIANTS } from '@/constants/tokens';
 import { useCalculatorSession, useSessionState } from '@/context/calculator-session';
 import { useLiveQuery } from '@/context/database';
 import { useFormatter } from '@/context/preferences';
@@ -19,12 +20,16 @@ type Props = {
   getCopyText?: (evaluation: ValidEvaluation) => string;
 };
 
+/** The margins, paddings, icons and Copy button that share the line. Long labels drop the icons to stay on it. */
+const WIDTH_AROUND_LABELS = 210;
+
 /** Save, Pin and Copy for a GradientPanel, or the prompt to add a missing exchange rate. */
 export function ResultActions({ getCopyText }: Props): ReactNode {
   const { t } = useTranslation('calculator');
   const { calculatorId, store } = useCalculatorSession();
   const formatter = useFormatter();
   const copyText = useCopyText();
+  const { width, fontScale } = useWindowDimensions();
   const { saveCurrentResult, pinCurrentResult } = useSaveResult();
   const status = useSessionState((state) => state.evaluation.status);
   const isPinned = useLiveQuery(listPinnedCalculatorIds).data?.includes(calculatorId);
@@ -40,20 +45,24 @@ export function ResultActions({ getCopyText }: Props): ReactNode {
 
   if (status === 'missingRate') return <MissingRatePrompt />;
   const isDisabled = status !== 'ok';
+  const pinLabel = t(isPinned ? 'actions.pinned' : 'actions.pin');
+  const pinIcon = isPinned ? 'checkmark' : 'pin-outline';
+  const labelsWidth = estimateTextWidth(t('actions.save') + pinLabel) * TEXT_VARIANTS.strong.size * fontScale;
+  const hasIcons = labelsWidth + WIDTH_AROUND_LABELS <= width;
   return (
     <View style={styles.actions}>
       <View style={styles.buttons}>
         <Button
           variant="gradientPrimary"
-          icon="bookmark-outline"
+          icon={hasIcons ? 'bookmark-outline' : undefined}
           label={t('actions.save')}
           disabled={isDisabled}
           onPress={saveCurrentResult}
         />
         <Button
           variant="gradientSecondary"
-          icon={isPinned ? 'checkmark' : 'pin-outline'}
-          label={t(isPinned ? 'actions.pinned' : 'actions.pin')}
+          icon={hasIcons ? pinIcon : undefined}
+          label={pinLabel}
           disabled={isDisabled}
           onPress={pinCurrentResult}
         />

@@ -4,18 +4,15 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { StatTile } from '@/components/ui/StatTile';
-import { TileGrid } from '@/components/ui/TileGrid';
 import { useEvaluation } from '@/context/calculator-session';
 import { useFormatter } from '@/context/preferences';
 import type { ValidEvaluation } from '@/lib/calculators/define-calculator';
+import { OutputTiles } from './OutputTiles';
 import { VisualView } from './VisualView';
 
 const EvaluationDetails = memo(function EvaluationDetails({ evaluation }: { evaluation: ValidEvaluation }) {
-  const { translate, formatText, formatSegments } = useFormatter();
-  const { outputs, primaryKey, notes, getVisuals } = evaluation;
-  const detailKeys = evaluation.detailKeys ?? Object.keys(outputs).filter((key) => key !== primaryKey);
-  const presentKeys = detailKeys.filter((key) => key in outputs);
+  const { formatText } = useFormatter();
+  const { notes, getVisuals } = evaluation;
   const visuals = getVisuals?.() ?? [];
   const visualViews = visuals.map((visual, index) => (
     <VisualView key={`${visual.type} ${index}`} visual={visual} />
@@ -29,13 +26,7 @@ const EvaluationDetails = memo(function EvaluationDetails({ evaluation }: { eval
         <Notice key={index} tone={note.tone} text={formatText(note.text)} />
       ))}
       {visualViews.slice(0, leadingCount)}
-      {presentKeys.length > 0 && (
-        <TileGrid fillsLastRow>
-          {presentKeys.map((key) => (
-            <StatTile key={key} label={translate(`outputs.${key}`)} segments={formatSegments(outputs[key])} />
-          ))}
-        </TileGrid>
-      )}
+      <OutputTiles evaluation={evaluation} />
       {visualViews.slice(leadingCount)}
     </>
   );
@@ -46,6 +37,7 @@ export function ResultDetails(): ReactNode {
   const { t } = useTranslation('calculator');
   const evaluation = useDeferredValue(useEvaluation());
   if (evaluation.status === 'ok') return <EvaluationDetails evaluation={evaluation} />;
+  if (evaluation.status === 'missingRate') return null;
   return (
     <Card style={styles.placeholder}>
       <AppText variant="label" color="secondaryText" style={styles.placeholderText}>

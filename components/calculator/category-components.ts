@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
 import { ELECTRONICS_COMPONENTS } from '@/components/calculators/electronics';
 import { FASHION_COMPONENTS } from '@/components/calculators/fashion';
-import { FINANCE_COMPONENTS } from '@/components/calculators/finance';
 import { FITNESS_COMPONENTS } from '@/components/calculators/fitness';
 import { HEALTH_COMPONENTS } from '@/components/calculators/health';
 import { HOME_COMPONENTS } from '@/components/calculators/home';
@@ -25,7 +24,7 @@ export type CategoryComponents<Diagram extends { type: string }> = {
 };
 
 const COMPONENT_GETTERS = {
-  finance: () => FINANCE_COMPONENTS,
+  finance: () => ({ screens: {}, diagrams: {} }),
   health: () => HEALTH_COMPONENTS,
   fitness: () => FITNESS_COMPONENTS,
   travel: () => TRAVEL_COMPONENTS,

@@ -81,7 +81,7 @@ function Plot({ chart, width }: { chart: LineChart; width: number }): ReactNode 
             x={plotLeft - 4}
             y={PLOT_TOP - 4}
             width={width - plotLeft + 4}
-            height={PLOT_BOTTOM - PLOT_TOP + 6}
+            height={PLOT_BOTTOM - PLOT_TOP + 9}
           />
         </ClipPath>
       </Defs>

@@ -21,6 +21,12 @@ import { ChartCard } from './ChartCard';
 const SAMPLE_SUNDAY = '2023-01-01';
 const COLUMN_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
+/** Two letters where the language has such abbreviations: Russian's single letters repeat three times. */
+function formatWeekdayInitials(date: CalendarDate, locale: string): string {
+  const abbreviation = formatDate(date, locale, 'shortWeekday');
+  return abbreviation.length <= 2 ? abbreviation : formatDate(date, locale, 'narrowWeekday');
+}
+
 type Props = {
   /** Any date of the month. */ monthDate: CalendarDate;
   renderDay: (date: CalendarDate) => ReactNode;
@@ -50,7 +56,7 @@ export function MonthGrid({ monthDate, renderDay }: Props): ReactNode {
             maxFontSizeMultiplier={1.3}
             style={styles.weekday}
           >
-            {formatDate(addDays(SAMPLE_SUNDAY, firstWeekdayIndex + index), locale, 'narrowWeekday')}
+            {formatWeekdayInitials(addDays(SAMPLE_SUNDAY, firstWeekdayIndex + index), locale)}
           </AppText>
         ))}
       </View>

@@ -3,11 +3,9 @@ import { estimateTextWidth } from '@/components/ui/text-width';
 export type PositionedLabel = { x: number; lineIndex: number };
 
 const LABEL_GAP = 6;
-/** Regular text is narrower than the bold text that estimateTextWidth assumes. */
-const REGULAR_WIDTH_RATIO = 0.94;
 
 export function getLabelWidth(text: string, fontSize = 12): number {
-  return estimateTextWidth(text) * fontSize * REGULAR_WIDTH_RATIO;
+  return estimateTextWidth(text) * fontSize;
 }
 
 /** Returns the center nearest to `x` at which a label stays inside the canvas. */

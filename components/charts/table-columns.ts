@@ -34,9 +34,9 @@ export function layOutColumns({
         Math.max(...rows.map((row) => measure(row[index] ?? ''))) + (index === 0 ? firstColumnExtraWidth : 0),
     );
   const wordEms = measureColumns((text) =>
-    Math.min(MAX_WORD_WIDTH, Math.max(...text.split(/ |(?<=[\u2E80-\uFFEF]{4})/).map(measureText))),
+    Math.min(MAX_WORD_WIDTH, Math.max(...text.split(/[ \n]|(?<=[\u2E80-\uFFEF]{4})/).map(measureText))),
   );
-  const lineEms = measureColumns(measureText);
+  const lineEms = measureColumns((text) => Math.max(...text.split('\n').map(measureText)));
   const toPoints = (ems: number[], fontSize: number): number[] =>
     ems.map((em) => em * fontSize + CELL_PADDING);
   const findFontSize = (ems: number[], sizes: number[]): number | undefined =>

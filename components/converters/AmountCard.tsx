@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { FieldError, type FieldTexts } from '@/components/form/FieldFrame';
+import { MAX_INPUT_FONT_SCALE } from '@/components/form/input-styles';
 import { KeypadInput, type KeypadInputProps } from '@/components/keypad/KeypadInput';
 import { AppText } from '@/components/ui/AppText';
 import { useCardStyles } from '@/components/ui/Card';
@@ -18,26 +19,15 @@ type Props = Omit<FieldTexts, 'hint'> &
   };
 
 const MIN_FONT_SIZE = 16;
-/** KeypadInput's own limit. */
-const MAX_FONT_SCALE = 1.6;
 
 /** The upper half of a converter. */
-export function AmountCard({
-  picker,
-  echo,
-  error,
-  autoFocus,
-  onChangeText,
-  ...inputProps
-}: Props): ReactNode {
+export function AmountCard({ picker, echo, error, autoFocus, ...inputProps }: Props): ReactNode {
   const styles = useStyles();
   const { surface } = useCardStyles();
   const [isActive, setIsActive] = useState(autoFocus);
-  // Swap and Reset replace the text. A new input then selects it whole, where the old caret would be misplaced.
-  const [input, setInput] = useState({ text: inputProps.value, key: 0 });
-  if (input.text !== inputProps.value) setInput({ text: inputProps.value, key: input.key + 1 });
   const [width, handleLayout] = useMeasuredWidth();
-  const textWidth = estimateTextWidth(inputProps.value) * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+  const textWidth =
+    estimateTextWidth(inputProps.value) * Math.min(PixelRatio.getFontScale(), MAX_INPUT_FONT_SCALE);
   const fontSize = fitFontSize(textWidth, width, MIN_FONT_SIZE, TEXT_VARIANTS.result.size);
 
   return (
@@ -52,13 +42,8 @@ export function AmountCard({
       </View>
       <View style={styles.inputRow} onLayout={handleLayout}>
         <KeypadInput
-          key={input.key}
           {...inputProps}
-          autoFocus={isActive}
-          onChangeText={(text) => {
-            setInput({ ...input, text });
-            onChangeText(text);
-          }}
+          autoFocus={autoFocus}
           placeholder="0"
           onActiveChange={setIsActive}
           style={[styles.input, { fontSize }]}

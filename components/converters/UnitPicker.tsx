@@ -71,6 +71,11 @@ export function UnitPicker({ recentUnits, listsAllDimensions, ...props }: Props)
     .map((option) => ({ ...option, group: t('unitConverter.recent') }));
 
   return (
-    <OptionSheet {...props} options={[...recentOptions, ...unitOptions]} searchOptions={searchOptions} />
+    <OptionSheet
+      {...props}
+      options={[...recentOptions, ...unitOptions]}
+      searchOptions={searchOptions}
+      focusesSearch={listsAllDimensions}
+    />
   );
 }

@@ -58,9 +58,13 @@ function CardSection({ sectionId, cards, newestResult }: SectionProps): ReactNod
           </View>
         ) : null}
       </View>
-      <TileGrid fillsLastRow={cards.length === 1}>
-        {cards.map((card) => (
-          <ResultCard key={card.calculatorId} card={card} />
+      <TileGrid fillsLastRow>
+        {cards.map((card, index) => (
+          <ResultCard
+            key={card.calculatorId}
+            card={card}
+            isWide={index === cards.length - 1 && index % 2 === 0}
+          />
         ))}
       </TileGrid>
     </View>

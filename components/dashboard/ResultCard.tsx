@@ -23,7 +23,13 @@ const MIN_SPARKLINE_VALUE_COUNT = 3;
 /** Only a value of a hundred characters or more, such as a long binary number, is shortened. */
 const MAX_VALUE_LINE_COUNT = 6;
 
-export function ResultCard({ card: { calculatorId, result, trend } }: { card: DashboardCard }): ReactNode {
+type Props = {
+  card: DashboardCard;
+  /** Set for a card that fills its row, where the name fits beside the icon. */
+  isWide: boolean;
+};
+
+export function ResultCard({ card: { calculatorId, result, trend }, isWide }: Props): ReactNode {
   const { t } = useTranslation('dashboard');
   const { i18n, locale } = usePreferences();
   const { surface } = useCardStyles();
@@ -47,13 +53,14 @@ export function ResultCard({ card: { calculatorId, result, trend } }: { card: Da
     >
       <View style={styles.header}>
         <CalculatorIcon calculatorId={calculatorId} size={30} />
+        {isWide && <FittedText variant="label" color="secondaryText" text={name} style={styles.wideName} />}
         {trend.length >= MIN_SPARKLINE_VALUE_COUNT && (
           <AccentProvider accentId={findRegisteredCalculator(calculatorId)?.categoryId ?? BRAND_ACCENT_ID}>
             <Sparkline values={trend} />
           </AccentProvider>
         )}
       </View>
-      <FittedText variant="label" color="secondaryText" text={name} />
+      {!isWide && <FittedText variant="label" color="secondaryText" text={name} />}
       <ValueText variant="cardValue" segments={segments} numberOfLines={MAX_VALUE_LINE_COUNT} />
       {detail ? (
         <AppText variant="caption" numberOfLines={2}>
@@ -74,6 +81,13 @@ export function ResultCard({ card: { calculatorId, result, trend } }: { card: Da
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: SPACING.md },
-  header: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    marginBottom: SPACING.sm,
+  },
+  wideName: { flex: 1 },
   age: { marginTop: 'auto' },
 });

@@ -6,7 +6,7 @@ import { useKeypad } from '@/components/keypad/keypad-controller';
 import { AppDialog } from '@/components/ui/AppDialog';
 import { useFormatter } from '@/context/preferences';
 import { formatCurrencyLabel } from '@/lib/currency/describe-rate';
-import { normalizeCurrencyCode } from '@/lib/currency/rate-form';
+import { normalizeCurrencyCode } from '@/lib/currency/currency-codes';
 import { CurrencyPicker } from './CurrencyPicker';
 
 const OTHER_CODE_ID = 'otherCode';

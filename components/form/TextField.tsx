@@ -4,7 +4,7 @@ import { KeypadContext } from '@/components/keypad/keypad-controller';
 import { SPACING } from '@/constants/tokens';
 import { useTheme } from '@/context/theme-context';
 import { FieldBox, FieldFrame, type FieldTexts } from './FieldFrame';
-import { useInputStyles } from './input-styles';
+import { MAX_INPUT_FONT_SCALE, useInputStyles } from './input-styles';
 
 type Props = FieldTexts &
   Pick<TextInputProps, 'autoFocus' | 'placeholder' | 'multiline' | 'onSubmitEditing' | 'keyboardType'> & {
@@ -30,7 +30,7 @@ export function TextField({ label, error, echo, hint, isCode, trailing, ...input
           autoCapitalize={isCode ? 'none' : 'sentences'}
           autoCorrect={!isCode}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
           onFocus={() => {

@@ -1,5 +1,8 @@
+import { NO_LIGATURES } from '@/constants/fonts';
 import { RADIUS, SPACING, TEXT_VARIANTS } from '@/constants/tokens';
 import { createStylesHook } from '@/context/theme-context';
+
+export const MAX_INPUT_FONT_SCALE = 1.6;
 
 export const useInputStyles = createStylesHook(({ colors, fonts }) => ({
   input: {
@@ -10,6 +13,7 @@ export const useInputStyles = createStylesHook(({ colors, fonts }) => ({
     paddingVertical: 0,
     paddingHorizontal: 0,
     fontSize: TEXT_VARIANTS.title.size,
+    fontVariant: ['tabular-nums', ...NO_LIGATURES],
     color: colors.text,
     // The box around the input shows the focus.
     outlineWidth: 0,

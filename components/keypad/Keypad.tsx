@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { estimateTextWidth, fitFontSize } from '@/components/ui/text-width';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/tokens';
 import { useServices } from '@/context/services';
 import { createStylesHook } from '@/context/theme-context';
@@ -17,11 +18,15 @@ export function Keypad({ layout, hasNextField, onKeyPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { playHaptic } = useServices();
   const styles = useStyles();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isShortScreen = height < SHORT_SCREEN_HEIGHT;
+  const nextText = t(hasNextField ? 'keypad.next' : 'done');
+  const keyWidth = (width - 2 * SPACING.lg) / layout.rows[layout.rows.length - 1].length - SPACING.md;
+  const wordSize = fitFontSize(estimateTextWidth(nextText), keyWidth, 10, 14);
 
   function renderKey(key: KeypadKey, index: number): ReactNode {
     const isNextKey = key.action.type === 'next';
-    const text = isNextKey ? t(hasNextField ? 'keypad.next' : 'done') : (key.text ?? '');
+    const text = isNextKey ? nextText : (key.text ?? '');
     const color = key.isTinted ? 'accent' : 'text';
     return (
       <Touchable
@@ -46,7 +51,7 @@ export function Keypad({ layout, hasNextField, onKeyPress }: Props): ReactNode {
             variant={isNextKey ? 'strong' : 'label'}
             color={isNextKey ? 'onAccent' : color}
             maxFontSizeMultiplier={1}
-            style={isNextKey ? styles.word : [styles.character, text.length > 1 && styles.symbol]}
+            style={isNextKey ? { fontSize: wordSize } : [styles.character, text.length > 1 && styles.symbol]}
           >
             {text}
           </AppText>
@@ -84,5 +89,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   next: { backgroundColor: colors.accent },
   character: { fontSize: 23, lineHeight: 30 },
   symbol: { fontSize: 18 },
-  word: { fontSize: 14 },
 }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +20,7 @@ function ActiveKeypad({ isInline }: Pick<Props, 'isInline'>): ReactNode {
   const { layout, nextField } = useStore(store);
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
-  useBackPress(layout !== undefined && !isInline, closeKeypad);
+  useBackPress(useIsFocused() && layout !== undefined && !isInline, closeKeypad);
 
   if (!layout) return null;
   return (

@@ -1,7 +1,7 @@
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
-import { useInputStyles } from '@/components/form/input-styles';
+import { MAX_INPUT_FONT_SCALE, useInputStyles } from '@/components/form/input-styles';
 import { usePreferences } from '@/context/preferences';
 import { useTheme } from '@/context/theme-context';
 import { editText, type Selection } from '@/lib/keypad/edit-text';
@@ -9,7 +9,10 @@ import { getNumberSymbols } from '@/lib/numbers/number-symbols';
 import { useKeypad, type KeypadField } from './keypad-controller';
 import { getNumberLayout, type KeypadKey, type KeypadLayout } from './keypad-layouts';
 
-export type KeypadInputProps = Pick<TextInputProps, 'style' | 'autoFocus' | 'placeholder' | 'multiline'> & {
+export type KeypadInputProps = Pick<
+  TextInputProps,
+  'style' | 'autoFocus' | 'placeholder' | 'multiline' | 'onLayout'
+> & {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -21,7 +24,16 @@ export type KeypadInputProps = Pick<TextInputProps, 'style' | 'autoFocus' | 'pla
 
 /** A real text input (caret, selection, paste, hardware keys) that opens the app's keypad, not the system's. */
 export function KeypadInput(props: KeypadInputProps): ReactNode {
-  const { label, value, onChangeText, layout: customLayout, onActiveChange, style, ...inputProps } = props;
+  const {
+    label,
+    value,
+    onChangeText,
+    layout: customLayout,
+    onActiveChange,
+    autoFocus,
+    style,
+    ...inputProps
+  } = props;
   const { store, registerField, openKeypad, pressKey } = useKeypad();
   const { locale } = usePreferences();
   const { colors } = useTheme();
@@ -33,8 +45,7 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
   // The selection is controlled only after a key press; controlling it always makes Android's caret jump.
   const [forcedSelection, setForcedSelection] = useState<Selection>();
   // A value that the user did not type is selected on focus, so the first key replaces it.
-  const [typedValue, setTypedValue] = useState<string>();
-  const isTyped = value === typedValue;
+  const [{ text: knownText, isTyped }, setOrigin] = useState({ text: value, isTyped: false });
   // The tap that focuses the field can report its caret after the focus event; that caret is ignored.
   const isPreselectingRef = useRef(false);
 
@@ -47,7 +58,7 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
 
   function changeText(text: string, selection?: Selection): void {
     isPreselectingRef.current = false;
-    setTypedValue(text);
+    setOrigin({ text, isTyped: true });
     setForcedSelection(selection);
     onChangeText(text);
   }
@@ -72,7 +83,17 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
       new Promise((resolve) => inputRef.current?.measureInWindow((x, y) => resolve({ x, y }))),
   }));
   const isActive = useStore(store, (state) => state.activeField === field);
+  // Reset, a swap or a shortcut has replaced the text, so the old caret has no meaning.
+  if (value !== knownText) {
+    setOrigin({ text: value, isTyped: false });
+    setForcedSelection(isActive ? { start: 0, end: value.length } : undefined);
+  }
 
+  // The focus follows the first frame, so that the keypad does not delay the screen or sheet that opens.
+  const shouldFocus = useDeferredValue(autoFocus, false);
+  useEffect(() => {
+    if (shouldFocus) field.focus();
+  }, [shouldFocus, field]);
   useEffect(() => registerField(field), [registerField, field]);
   useEffect(() => {
     if (isActive) openKeypad(field, layout);
@@ -84,7 +105,9 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
   }, [isActive]);
   // Where pressing a key moves the focus to that key, the field takes it back.
   useEffect(() => {
-    if (forcedSelection) inputRef.current?.focus();
+    if (!forcedSelection) return;
+    selectionRef.current = forcedSelection;
+    inputRef.current?.focus();
   }, [forcedSelection]);
 
   return (
@@ -100,7 +123,7 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
       autoCorrect={false}
       spellCheck={false}
       submitBehavior="submit"
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accent}
       onChangeText={(text) => changeText(text)}

@@ -26,7 +26,7 @@ export function createCharacterKey(text: string, options?: Partial<KeypadKey>): 
   return { action: { type: 'insert', text }, text, ...options };
 }
 
-export function createCharacterKeys(characters: string): KeypadKey[] {
+function createCharacterKeys(characters: string): KeypadKey[] {
   return [...characters].map((character) => createCharacterKey(character));
 }
 

@@ -1,16 +1,16 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { AppDialog } from '@/components/ui/AppDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { usePaperTheme } from '@/components/ui/use-paper-theme';
 import { RADIUS } from '@/constants/tokens';
 import { usePreferences } from '@/context/preferences';
 import { useServices } from '@/context/services';
-import { useTheme } from '@/context/theme-context';
 import { SharingUnavailableError } from '@/lib/device/device-services';
 import { exportResults, type ExportFormat } from '@/lib/export/export-results';
 import type { ExportSource } from '@/lib/export/export-source';
@@ -20,7 +20,7 @@ import { MAX_PDF_ROW_COUNT } from '@/lib/export/pdf';
 export function ExportDialog({ source, onClose }: { source: ExportSource; onClose: () => void }): ReactNode {
   const { t } = useTranslation('history');
   const { i18n, locale, regionCode } = usePreferences();
-  const { colors } = useTheme();
+  const theme = usePaperTheme();
   const services = useServices();
   const [abortController] = useState(() => new AbortController());
   const [exportedCount, setExportedCount] = useState<number>();
@@ -78,11 +78,11 @@ export function ExportDialog({ source, onClose }: { source: ExportSource; onClos
           <AppText color="secondaryText">
             {t('export.progress', { done: exportedCount, total: source.resultCount })}
           </AppText>
-          <View style={{ height: 8 }}>
+          <View style={styles.progress}>
             <ProgressBar
+              theme={theme}
               animatedValue={Math.min(1, exportedCount / source.resultCount)}
-              color={colors.accent}
-              style={{ height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.track }}
+              style={styles.progress}
             />
           </View>
         </>
@@ -90,3 +90,5 @@ export function ExportDialog({ source, onClose }: { source: ExportSource; onClos
     </AppDialog>
   );
 }
+
+const styles = StyleSheet.create({ progress: { height: 8, borderRadius: RADIUS.pill } });

@@ -44,10 +44,10 @@ export function DeleteAllDataRow(): ReactNode {
       {step && (
         <AppDialog
           key={step}
-          title={t(`deleteAll.${step}Title`)}
-          description={t(`deleteAll.${step}Description`)}
+          title={t(`deleteAll.${step}.title`)}
+          description={t(`deleteAll.${step}.description`)}
           confirm={{
-            label: t(`deleteAll.${step}Confirm`),
+            label: t(`deleteAll.${step}.confirm`),
             isDestructive: true,
             onPress: step === 'first' ? () => setStep('second') : deleteEverything,
           }}

@@ -20,7 +20,7 @@ import { getTrackStyle } from '@/lib/tracks/track';
 import { EntryRow } from './EntryRow';
 import { EntrySheet, type EntryTarget } from './EntrySheet';
 import { TrackOverview } from './TrackOverview';
-import { TrackQueryScreen } from './TrackQueryScreen';
+import { QueryScreen } from '@/components/shell/QueryScreen';
 import { useTrackTexts } from './use-track-texts';
 
 const FIRST_PAGE_SIZE = 50;
@@ -90,7 +90,7 @@ function TrackDetailView({ detail }: { detail: TrackDetail }): ReactNode {
 
 export function TrackDetailScreen({ trackId }: { trackId: string }): ReactNode {
   const query = useLiveQuery(findTrackDetail, { trackId, today: useToday() });
-  if (!query.data || query.hasFailed) return <TrackQueryScreen query={query} />;
+  if (!query.data || query.hasFailed) return <QueryScreen query={query} />;
   return (
     <AccentProvider accentId={getTrackStyle(query.data.track).accentId}>
       <TrackDetailView detail={query.data} />

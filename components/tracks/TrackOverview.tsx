@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { openCalculator } from '@/components/catalog/open-calculator';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -31,7 +31,7 @@ function CalculatorLink({
         icon={calculator.icon}
         title={translate('name')}
         subtitle={t('detail.openCalculator')}
-        onPress={() => router.push(`/calculator/${calculator.id}?trackId=${trackId}`)}
+        onPress={() => openCalculator(calculator.id, { trackId })}
       />
     </ListCard>
   );

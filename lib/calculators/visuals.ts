@@ -1,7 +1,6 @@
 import type { Chart } from './charts';
 import type { ElectronicsDiagram } from './electronics/diagrams';
 import type { FashionDiagram } from './fashion/diagrams';
-import type { FinanceDiagram } from './finance/diagrams';
 import type { FitnessDiagram } from './fitness/diagrams';
 import type { HealthDiagram } from './health/diagrams';
 import type { HomeDiagram } from './home/diagrams';
@@ -17,7 +16,6 @@ export type Visual =
   | Chart
   | ElectronicsDiagram
   | FashionDiagram
-  | FinanceDiagram
   | FitnessDiagram
   | HealthDiagram
   | HomeDiagram

@@ -1,4 +1,5 @@
-import { getInitialRateForm, normalizeCurrencyCode, parseRateForm } from './rate-form';
+import { normalizeCurrencyCode } from './currency-codes';
+import { getInitialRateForm, parseRateForm } from './rate-form';
 
 const FORM = { from: 'EUR', to: 'USD', rate: '1.08' };
 const CONTEXT = {

@@ -2,10 +2,10 @@ import { acceptValue, mapParseResult, type ParseResult } from '@/lib/calculators
 import { parseNumberField } from '@/lib/calculators/inputs/number-input';
 import type { Decimal } from '@/lib/numbers/decimal';
 import { localizeDecimalSeparator } from '@/lib/numbers/format-number';
-import { normalizeCharacters } from '@/lib/numbers/normalize-characters';
 import { roundInputValue } from '@/lib/numbers/stored-number';
 import { createMessage, type Message } from '@/lib/text/display-text';
 import { createNumberOutput } from '@/lib/text/outputs';
+import { normalizeCurrencyCode } from './currency-codes';
 import { findRateRow, type CurrencyPair, type CurrencyRate } from './find-rate';
 
 /** `from` and `to` are a code or empty; `rate` is text as typed. */
@@ -19,12 +19,6 @@ export type ParsedRateForm = {
 
 const MIN_RATE = createNumberOutput('1e-12', { maxFractionDigits: 12 });
 export const MAX_RATE = createNumberOutput('1e12');
-
-/** Returns three letters in upper case, or undefined for any other text. */
-export function normalizeCurrencyCode(text: string): string | undefined {
-  const code = normalizeCharacters(text);
-  return /^[a-z]{3}$/i.test(code) ? code.toUpperCase() : undefined;
-}
 
 /** Fills the form from a link's parameters. A suggested `rate` takes precedence over the saved one. */
 export function getInitialRateForm(

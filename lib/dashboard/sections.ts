@@ -3,7 +3,7 @@ import { findRegisteredCalculator } from '@/lib/calculators/registry';
 
 export const MAX_CARD_COUNT = 30;
 
-export function getSectionId(calculatorId: string): SectionId {
+function getSectionId(calculatorId: string): SectionId {
   const categoryId = findRegisteredCalculator(calculatorId)?.categoryId;
   return categoryId ? CATEGORIES[categoryId].sectionId : 'more';
 }

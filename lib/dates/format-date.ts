@@ -36,7 +36,9 @@ export function formatDate(date: CalendarDate, locale: string, style: DateStyle 
   const formattedYear = year < 1600 ? 2000 + (year % GREGORIAN_CYCLE_YEARS) : year;
   const text = getDateTimeFormat(locale)(style).format(Date.UTC(formattedYear, month - 1, day));
   const yearText = style === 'numeric' ? String(year).padStart(4, '0') : String(year);
-  return replaceNarrowSpaces(text.replace(String(formattedYear), yearText));
+  const result = replaceNarrowSpaces(text.replace(String(formattedYear), yearText));
+  // These two styles stand alone as headings and captions.
+  return style === 'monthYear' || style === 'weekday' ? result[0].toUpperCase() + result.slice(1) : result;
 }
 
 /** Formats an HH:mm time with the locale's 12-hour or 24-hour clock. */

@@ -21,7 +21,7 @@ type OutputOptions<Output> = Omit<Output, 'type' | 'value'>;
 type NumberOptions = OutputOptions<NumberOutput> & { unit?: UnitId };
 
 /** Body measurements in these units are typed and shown in two parts: 5 ft 11 in, 11 st 4 lb. */
-export function isTwoPartUnit(unit: UnitId): boolean {
+export function isTwoPartUnit(unit: string): boolean {
   return unit === 'foot' || unit === 'stone';
 }
 

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CurrencyPicker } from '@/components/exchange-rates/CurrencyPicker';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { SelectField } from '@/components/form/SelectField';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -66,6 +67,12 @@ export function ChoiceField(props: FieldProps<ChoiceInput<unknown>>): ReactNode 
     }
   }
 
+  const pickerProps = {
+    title: texts.label,
+    selectedId,
+    onSelect: selectOption,
+    onClose: () => setIsOpen(false),
+  };
   const { label, detail, leading } = describeOption(selectedId);
   return (
     <>
@@ -76,14 +83,9 @@ export function ChoiceField(props: FieldProps<ChoiceInput<unknown>>): ReactNode 
         leading={leading}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <OptionSheet
-          title={texts.label}
-          options={input.options.map(describeOption)}
-          selectedId={selectedId}
-          onSelect={selectOption}
-          onClose={() => setIsOpen(false)}
-        />
+      {isOpen && input.isCurrency && <CurrencyPicker {...pickerProps} />}
+      {isOpen && !input.isCurrency && (
+        <OptionSheet {...pickerProps} options={input.options.map(describeOption)} />
       )}
     </>
   );

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { SPACING } from '@/constants/tokens';
+import { estimateTextWidth } from '@/components/ui/text-width';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/tokens';
 import { useSessionState } from '@/context/calculator-session';
 import { useFormatter } from '@/context/preferences';
-import { getValueAtPath, isEmptyField } from '@/lib/calculators/form-values';
+import { getValueAtPath, isEmptyField, isQuantityValue } from '@/lib/calculators/form-values';
 import type { Inputs } from '@/lib/calculators/inputs/input';
+import { isTwoPartUnit } from '@/lib/text/outputs';
 import { ChoiceField } from './ChoiceField';
 import { getLabelKey, type FieldProps } from './field-props';
 import { NumberInputField } from './NumberInputField';
@@ -14,8 +16,12 @@ import { RowsField } from './RowsField';
 import { DateInputField, DurationField, TextInputField, ToggleField } from './SimpleFields';
 import { TimeField } from './TimeField';
 
-/** The screen width from which two half-width fields fit. A field with a picker needs more room. */
-const MIN_PAIR_WIDTHS = { number: 300, other: 360 };
+/** A field with a picker needs more room than a plain number. */
+const MIN_HALF_WIDTHS = { number: 130, other: 140 };
+/** The screen's and the card's padding on both sides, and the gap between two fields. */
+const PAIR_MARGINS = 4 * SPACING.lg + SPACING.md;
+/** Labels are 13 points, in a weight that is narrower than the estimate's. */
+const LABEL_WIDTH_PER_EM = 12;
 
 export function AddButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   return <Button variant="text" icon="add" label={label} onPress={onPress} style={styles.addButton} />;
@@ -47,6 +53,7 @@ export function InputField({ input, ...props }: FieldProps): ReactNode {
 /** An optional field waits behind a "+" row until it is asked for, filled in or invalid. */
 function FieldSlot({ path, input }: FieldProps): ReactNode {
   const { translate } = useFormatter();
+  const label = translate(`inputs.${getLabelKey({ path, input })}`);
   const { width, fontScale } = useWindowDimensions();
   const isNeeded = useSessionState(
     ({ formValues, evaluation }) =>
@@ -54,22 +61,27 @@ function FieldSlot({ path, input }: FieldProps): ReactNode {
       !isEmptyField(getValueAtPath(formValues, path)) ||
       (evaluation.status === 'invalid' && evaluation.errors.some((error) => error.path === path)),
   );
+  const hasTwoParts = useSessionState(({ formValues }) => {
+    const value = getValueAtPath(formValues, path);
+    return isQuantityValue(value) && isTwoPartUnit(value.unit);
+  });
   const [openedBy, setOpenedBy] = useState<'content' | 'user' | undefined>(isNeeded ? 'content' : undefined);
   if (isNeeded && !openedBy) setOpenedBy('content');
 
   if (!openedBy) {
     return (
       <View style={styles.fullWidth}>
-        <AddButton
-          label={translate(`inputs.${getLabelKey({ path, input })}`)}
-          onPress={() => setOpenedBy('user')}
-        />
+        <AddButton label={label} onPress={() => setOpenedBy('user')} />
       </View>
     );
   }
-  const fitsPair = width / fontScale >= MIN_PAIR_WIDTHS[input.type === 'number' ? 'number' : 'other'];
+  // A label that wraps would push its box out of line with its neighbor's.
+  const halfWidth = (Math.min(width, MAX_CONTENT_WIDTH) / fontScale - PAIR_MARGINS) / 2;
+  const labelWidth = estimateTextWidth(label) * LABEL_WIDTH_PER_EM;
+  const fitsPair =
+    halfWidth >= Math.max(labelWidth, MIN_HALF_WIDTHS[input.type === 'number' ? 'number' : 'other']);
   return (
-    <View style={input.isHalfWidth && fitsPair ? styles.halfWidth : styles.fullWidth}>
+    <View style={input.isHalfWidth && fitsPair && !hasTwoParts ? styles.halfWidth : styles.fullWidth}>
       <InputField path={path} input={input} autoFocus={openedBy === 'user'} />
     </View>
   );

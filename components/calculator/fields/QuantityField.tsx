@@ -15,7 +15,7 @@ import { PartsField } from './PartsField';
 import { ShortcutChips } from './ShortcutChips';
 
 function joinParts([first, second]: string[]): string {
-  return second.trim() === '' ? first : `${first.trim() || '0'}:${second.trim()}`;
+  return second.trim() === '' ? first : `${first.trim() || '0'}:${second}`;
 }
 
 export function QuantityField(props: FieldProps<QuantityInput<unknown>>): ReactNode {

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { CalculatorForm } from '@/components/calculator/CalculatorForm';
 import { Card } from '@/components/ui/Card';
-import { CustomFormScreen } from '../CustomFormScreen';
+import { FormScreen } from '@/components/calculator/FormScreen';
 import { BAND_KEYS, ResistorBandPicker } from './ResistorBandPicker';
 
 export function ResistorColorScreen(): ReactNode {
   return (
-    <CustomFormScreen>
+    <FormScreen>
       <CalculatorForm omittedKeys={BAND_KEYS} />
       <Card>
         <ResistorBandPicker />
       </Card>
-    </CustomFormScreen>
+    </FormScreen>
   );
 }

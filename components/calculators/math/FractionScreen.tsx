@@ -8,7 +8,7 @@ import { useCalculatorSession, useSessionState } from '@/context/calculator-sess
 import { useFormatter } from '@/context/preferences';
 import { getFieldText } from '@/lib/calculators/form-values';
 import { selectMode } from '@/lib/calculators/inputs/input-group';
-import { CustomFormScreen } from '../CustomFormScreen';
+import { FormScreen } from '@/components/calculator/FormScreen';
 
 /** Chips keep all five operations one tap away, where the general form would open a sheet. */
 function OperationControl(): ReactNode {
@@ -40,12 +40,12 @@ function OperationControl(): ReactNode {
 export function FractionScreen(): ReactNode {
   const { firstFraction, secondFraction } = useShownInputs();
   return (
-    <CustomFormScreen>
+    <FormScreen>
       <Card>
         <InputField path="firstFraction" input={firstFraction} />
         <OperationControl />
         {secondFraction && <InputField path="secondFraction" input={secondFraction} />}
       </Card>
-    </CustomFormScreen>
+    </FormScreen>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
-import { CustomFormScreen } from '../CustomFormScreen';
+import { FormScreen } from '@/components/calculator/FormScreen';
 import { EquationFields } from './EquationFields';
 
 export function LinearSystemScreen(): ReactNode {
   return (
-    <CustomFormScreen>
+    <FormScreen>
       <Card>
         <EquationFields
           left={{ firstXCoefficient: 'x', firstYCoefficient: 'y' }}
@@ -18,6 +18,6 @@ export function LinearSystemScreen(): ReactNode {
           right={{ secondConstant: '' }}
         />
       </Card>
-    </CustomFormScreen>
+    </FormScreen>
   );
 }

@@ -8,7 +8,7 @@ import { getFieldText } from '@/lib/calculators/form-values';
 import { createResultOutput } from '@/lib/calculators/math/math-outputs';
 import { parseNumber } from '@/lib/numbers/parse-number';
 import { createMessage } from '@/lib/text/display-text';
-import { CustomFormScreen } from '../CustomFormScreen';
+import { FormScreen } from '@/components/calculator/FormScreen';
 import { ProblemStatement } from './ProblemStatement';
 
 function Question({ inputKeys }: { inputKeys: string[] }): ReactNode {
@@ -32,12 +32,12 @@ export function PercentageScreen(): ReactNode {
   const { inputs } = useCalculatorSession();
   const numberInputs = useShownInputs(['mode']);
   return (
-    <CustomFormScreen>
+    <FormScreen>
       <Card>
         <InputField path="mode" input={inputs.mode} />
         <Question inputKeys={Object.keys(numberInputs)} />
         <FieldList inputs={numberInputs} />
       </Card>
-    </CustomFormScreen>
+    </FormScreen>
   );
 }

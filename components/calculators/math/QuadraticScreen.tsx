@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
-import { CustomFormScreen } from '../CustomFormScreen';
+import { FormScreen } from '@/components/calculator/FormScreen';
 import { EquationFields } from './EquationFields';
 
 export function QuadraticScreen(): ReactNode {
   return (
-    <CustomFormScreen>
+    <FormScreen>
       <Card>
         <EquationFields left={{ quadraticCoefficient: 'x²', linearCoefficient: 'x', constantTerm: '' }} />
       </Card>
-    </CustomFormScreen>
+    </FormScreen>
   );
 }

@@ -16,11 +16,17 @@ type LengthOptions = {
   max: number;
   example?: number;
   usExample?: number;
+  isHalfWidth?: boolean;
 };
 
-/** A length in meters that opens in feet in the US measurement system; feet and inches need the full width. */
+/** A length in meters that opens in feet in the US measurement system. */
 export function defineLengthInput(options: LengthOptions): QuantityInput<Decimal> {
-  return defineQuantityInput({ ...options, units: ['meter', 'centimeter', 'foot', 'inch'], usUnit: 'foot' });
+  return defineQuantityInput({
+    isHalfWidth: true,
+    ...options,
+    units: ['meter', 'centimeter', 'foot', 'inch'],
+    usUnit: 'foot',
+  });
 }
 
 export function isUsUnit(unit: UnitId): boolean {

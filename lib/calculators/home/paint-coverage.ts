@@ -15,7 +15,7 @@ import { countPieces, createAreaOutput } from './measurements';
 
 const DOOR_SQUARE_METERS = new Decimal('1.9');
 const WINDOW_SQUARE_METERS = new Decimal('1.4');
-const ROOM_LENGTH = { units: ['meter', 'foot'], usUnit: 'foot', min: 0.1 } as const;
+const ROOM_LENGTH = { isHalfWidth: true, units: ['meter', 'foot'], usUnit: 'foot', min: 0.1 } as const;
 
 const ROOM_INPUTS = {
   roomLength: defineQuantityInput({ ...ROOM_LENGTH, max: 200, example: 5, usExample: 16 }),

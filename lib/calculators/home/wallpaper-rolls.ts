@@ -72,9 +72,10 @@ function createRollDrawing(
 
 export const wallpaperRolls = defineCalculator({
   inputs: {
-    totalWallWidth: defineLengthInput({ min: 0.1, max: 500, example: 14, usExample: 46 }),
+    totalWallWidth: defineLengthInput({ min: 0.1, max: 500, example: 14, usExample: 46, isHalfWidth: false }),
     wallHeight: defineLengthInput({ min: 0.1, max: 20, example: 2.4, usExample: 8 }),
     rollWidth: defineQuantityInput({
+      isHalfWidth: true,
       units: ['centimeter', 'meter', 'inch'],
       min: 10,
       max: 300,
@@ -83,6 +84,7 @@ export const wallpaperRolls = defineCalculator({
       usExample: 20.5,
     }),
     rollLength: defineQuantityInput({
+      isHalfWidth: true,
       units: ['meter', 'foot'],
       min: 1,
       max: 100,

@@ -1,5 +1,4 @@
-import { CURRENCY_CODES } from '@/lib/currency/currency-codes';
-import { normalizeCharacters } from '@/lib/numbers/normalize-characters';
+import { CURRENCY_CODES, normalizeCurrencyCode } from '@/lib/currency/currency-codes';
 import { createMessage } from '@/lib/text/display-text';
 import { createTextOutput } from '@/lib/text/outputs';
 import { getFieldText, isEmptyField, type FormValue } from '../form-values';
@@ -7,8 +6,8 @@ import { acceptValue, rejectValue, type ChoiceInput, type FieldOptions, type Par
 
 function parseCurrencyCode(formValue: FormValue | undefined): ParseResult<string> {
   if (isEmptyField(formValue)) return rejectValue('required');
-  const text = normalizeCharacters(getFieldText(formValue));
-  return /^[a-z]{3}$/i.test(text) ? acceptValue(text.toUpperCase()) : rejectValue('unknownOption');
+  const code = normalizeCurrencyCode(getFieldText(formValue));
+  return code ? acceptValue(code) : rejectValue('unknownOption');
 }
 
 /** Offers the ISO 4217 currencies and accepts any three letters, since a saved rate may use its own code. */
@@ -16,6 +15,7 @@ export function defineCurrencyInput(options: FieldOptions & { example: string })
   return {
     ...options,
     type: 'choice',
+    isCurrency: true,
     options: CURRENCY_CODES,
     getOptionLabel: (code) => createTextOutput(code),
     getOptionDetail: (code) =>

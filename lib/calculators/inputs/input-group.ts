@@ -91,7 +91,11 @@ export function toStoredValues(inputs: Inputs, formValues: FormValues, locale: s
 }
 
 export function toFormValues(inputs: Inputs, storedValues: FormValues, locale: string): FormValues {
-  return mapShownValues(inputs, storedValues, (input, value) => input.toFormValue?.(value, locale));
+  // A hidden choice keeps its value for when it is shown.
+  return {
+    ...storedValues,
+    ...mapShownValues(inputs, storedValues, (input, value) => input.toFormValue?.(value, locale)),
+  };
 }
 
 /** Describes each filled-in input; `labelKey` is the translation key of its label. */

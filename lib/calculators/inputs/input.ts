@@ -76,6 +76,8 @@ export type ChoiceInput<Value> = InputBase<Value> & {
   getOptionDetail?: (optionId: string) => DisplayText;
   /** A hexadecimal color, drawn as a swatch beside the label. */
   getOptionColor?: (optionId: string) => string;
+  /** Its picker also lists the codes of the user's rate table. */
+  isCurrency?: boolean;
   /** The inputs that follow this field, by option id. Present on a mode input only. */
   modes?: Record<string, Inputs>;
 };

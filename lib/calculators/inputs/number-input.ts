@@ -63,7 +63,7 @@ export function checkRange(
   return rejectValue(value.lessThan(min) ? belowMinErrorKey : aboveMaxErrorKey, describeLimits());
 }
 
-export function serializeNumberText(text: string, locale: string): string {
+function serializeNumberText(text: string, locale: string): string {
   const parsed = parseNumber(text, locale);
   return parsed.isValid ? serializeNumber(parsed.value) : text;
 }

@@ -121,8 +121,8 @@ function createQuantityInput<Unit extends UnitId, Value>(
 
   function getUnitExample(unit: UnitId): FormValue {
     if (example === undefined) return { value: '', unit };
-    if (unit === usUnit && usExample !== undefined) return { value: String(usExample), unit };
     if (unit === exampleUnit) return { value: String(example), unit };
+    if (unit === usUnit && usExample !== undefined) return { value: String(usExample), unit };
     const converted = convertAmount(convertDecimalToFraction(new Decimal(example)), exampleUnit, unit);
     const amount = converted.isValid ? roundExample(roundInputValue(converted.value), unit) : example;
     return { value: amount.toString(), unit };
@@ -132,7 +132,10 @@ function createQuantityInput<Unit extends UnitId, Value>(
     ...options,
     type: 'quantity',
     getUnitExample,
-    getExample: ({ measurementSystem }) => getUnitExample(measurementSystem === 'us' ? usUnit : exampleUnit),
+    getExample({ measurementSystem }) {
+      if (measurementSystem === 'metric') return getUnitExample(exampleUnit);
+      return usExample === undefined ? getUnitExample(usUnit) : { value: String(usExample), unit: usUnit };
+    },
     parse(formValue, locale) {
       const unit = findUnit(formValue);
       if (!unit) return rejectValue('unknownOption');

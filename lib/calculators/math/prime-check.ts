@@ -1,3 +1,4 @@
+import { formatSuperscript } from '@/lib/numbers/superscript';
 import { createMessage } from '@/lib/text/display-text';
 import { createIntegerOutput, createTextOutput, createVerdictOutput } from '@/lib/text/outputs';
 import { createFieldError, defineCalculator } from '../define-calculator';
@@ -5,12 +6,8 @@ import { defineIntegerInput } from '../inputs';
 import type { DivisionLadder } from './diagrams';
 import { findAdjacentPrime, listPrimeFactors } from './primes';
 
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-
 function convertToSuperscripts(factorization: string): string {
-  return factorization.replace(/\^(\d+)/g, (_, exponent: string) =>
-    [...exponent].map((digit) => SUPERSCRIPT_DIGITS[Number(digit)]).join(''),
-  );
+  return factorization.replace(/\^(\d+)/g, (_, exponent: string) => formatSuperscript(exponent));
 }
 
 function createLadder(candidate: number, factors: number[]): DivisionLadder {

@@ -1,4 +1,5 @@
 import ipaddr from 'ipaddr.js';
+import { formatSuperscript } from '@/lib/numbers/superscript';
 import { createMessage, createTextList, type NumberOutput } from '@/lib/text/display-text';
 import {
   createIntegerOutput,
@@ -22,7 +23,6 @@ const DEFAULT_SUBNET_PREFIX_LENGTH = 64;
 const MIN_POWER_FORM_EXPONENT = 16;
 /** The digits of a larger power of two do not fit on a line. */
 const MAX_EXACT_DISPLAY_EXPONENT = 48;
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 /** The first match applies. */
 const ADDRESS_RANGES = {
@@ -47,7 +47,7 @@ function createPowerOfTwoOutput(exponent: number): NumberOutput {
   const count = (1n << BigInt(exponent)).toString();
   const output = createIntegerOutput(count);
   if (exponent < MIN_POWER_FORM_EXPONENT) return output;
-  const superscript = String(exponent).replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]);
+  const superscript = formatSuperscript(exponent);
   const power = createTextOutput(`2${superscript}`);
   const display =
     exponent <= MAX_EXACT_DISPLAY_EXPONENT

@@ -1,7 +1,7 @@
 /** Day numbers; both ends count. */
 export type DayRange = { firstDay: number; lastDay: number };
 
-export const WINDOW_DAY_COUNT = 180;
+const WINDOW_DAY_COUNT = 180;
 export const MAX_STAY_DAY_COUNT = 90;
 
 export function getWindow(day: number): DayRange {

@@ -1,14 +1,14 @@
-import { useRouter } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
 import { CalculatorLayout } from '@/components/calculator/CalculatorLayout';
+import { OutputTiles } from '@/components/calculator/OutputTiles';
 import { ResultPanel } from '@/components/calculator/ResultPanel';
 import { VisualView } from '@/components/calculator/VisualView';
+import { openCalculator } from '@/components/catalog/open-calculator';
 import { ListCard } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { StatTile } from '@/components/ui/StatTile';
 import { TileGrid } from '@/components/ui/TileGrid';
 import { useCalculatorSession, useEvaluation } from '@/context/calculator-session';
 import { useFormatter } from '@/context/preferences';
@@ -26,20 +26,12 @@ function DateNotes(): ReactNode {
 
 /** Unlike ResultDetails, this keeps the timeline and its bar together, after the figures. */
 function DayCounts(): ReactNode {
-  const { translate, formatSegments } = useFormatter();
   const evaluation = useDeferredValue(useEvaluation());
   if (evaluation.status !== 'ok') return null;
-  const { outputs, detailKeys = [], getVisuals } = evaluation;
   return (
     <>
-      <TileGrid fillsLastRow>
-        {detailKeys
-          .filter((key) => key in outputs)
-          .map((key) => (
-            <StatTile key={key} label={translate(`outputs.${key}`)} segments={formatSegments(outputs[key])} />
-          ))}
-      </TileGrid>
-      {getVisuals?.().map((visual) => (
+      <OutputTiles evaluation={evaluation} />
+      {evaluation.getVisuals?.().map((visual) => (
         <VisualView key={visual.type} visual={visual} />
       ))}
     </>
@@ -47,13 +39,12 @@ function DayCounts(): ReactNode {
 }
 
 function DateOffsetLink(): ReactNode {
-  const router = useRouter();
   const { translate } = useFormatter();
   const { store } = useCalculatorSession();
 
   function openDateOffset(): void {
     const inputs = JSON.stringify({ startDate: store.getState().formValues.startDate });
-    router.push({ pathname: '/calculator/[id]', params: { id: 'date-offset', inputs } });
+    openCalculator('date-offset', { inputs });
   }
 
   return (

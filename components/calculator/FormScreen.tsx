@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { Deferred } from '@/components/ui/Deferred';
+import { CalculatorForm } from './CalculatorForm';
+import { CalculatorLayout } from './CalculatorLayout';
+import { ResultDetails } from './ResultDetails';
+import { ResultPanel } from './ResultPanel';
+
+/** The general calculator screen. `children` replace its form. */
+export function FormScreen({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <CalculatorLayout>
+      <ResultPanel />
+      {children ?? <CalculatorForm />}
+      <Deferred>
+        <ResultDetails />
+      </Deferred>
+    </CalculatorLayout>
+  );
+}
