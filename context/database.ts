@@ -31,10 +31,16 @@ export function useLiveQuery<Argument, Result>(
   argument?: Argument,
 ): LiveQuery<Result> {
   const database = useDatabase();
-  const [state, setState] = useState<{ data?: Result; hasFailed: boolean }>({ hasFailed: false });
+  const [state, setState] = useState<{ data?: Result; hasFailed: boolean }>(() => ({
+    data: database.getCachedResult(query),
+    hasFailed: false,
+  }));
   const [attemptCount, setAttemptCount] = useState(0);
   const argumentKey = JSON.stringify(argument);
   const runQuery = useEffectEvent(() => database.query(query, argument as Argument));
+  const isUpToDate = useEffectEvent(
+    () => !state.hasFailed && state.data !== undefined && state.data === database.getCachedResult(query),
+  );
 
   useEffect(() => {
     let isCurrent = true;
@@ -44,7 +50,7 @@ export function useLiveQuery<Argument, Result>(
         () => isCurrent && setState(({ data }) => ({ data, hasFailed: true })),
       );
     };
-    refresh();
+    if (!isUpToDate()) refresh();
     const unsubscribe = database.subscribe(query.tables, refresh);
     return () => {
       isCurrent = false;

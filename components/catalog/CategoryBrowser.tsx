@@ -16,6 +16,7 @@ import { RADIUS, SPACING } from '@/constants/tokens';
 import { AccentProvider } from '@/context/theme-context';
 import { listCategoryCalculators } from '@/lib/calculators/registry';
 import { openCalculator } from './open-calculator';
+import { usePreloadedCalculators } from './use-preloaded-calculators';
 
 const SHORTCUTS = [
   { calculatorId: 'unit-converter', labelKey: 'shortcuts.units', icon: 'swap-horizontal-outline' },
@@ -23,6 +24,7 @@ const SHORTCUTS = [
   { calculatorId: 'number-base', labelKey: 'shortcuts.bases', icon: 'code-working-outline' },
   { calculatorId: 'currency', labelKey: 'shortcuts.currency', icon: 'cash-outline' },
 ] as const;
+const SHORTCUT_IDS = SHORTCUTS.map((shortcut) => shortcut.calculatorId);
 
 /** Below this screen width, a tile's icon goes above its name. */
 const MIN_HORIZONTAL_TILE_WIDTH = 360;
@@ -54,6 +56,7 @@ function CategoryTile({ categoryId }: { categoryId: CategoryId }): ReactNode {
 
 export function CategoryBrowser(): ReactNode {
   const { t } = useTranslation('catalog');
+  usePreloadedCalculators(SHORTCUT_IDS);
   return (
     <>
       <SectionLabel text={t('everyday')} />

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
-type Prefill = { resultId: string } | { inputs: string };
+/** `inputs` is JSON of stored values. With `trackId`, saving offers to log the result in that track. */
+type Parameters = { resultId?: string; inputs?: string; trackId?: string };
 
-export function openCalculator(calculatorId: string, prefill?: Prefill): void {
-  router.push({ pathname: '/calculator/[id]', params: { id: calculatorId, ...prefill } });
+export function openCalculator(calculatorId: string, parameters?: Parameters): void {
+  router.push({ pathname: '/calculator/[id]', params: { id: calculatorId, ...parameters } });
 }

@@ -1,5 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { loadAsync } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -9,16 +7,15 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { getTheme } from '@/constants/app-theme';
 import { BRAND_ACCENT_ID, SCHEME_COLORS } from '@/constants/colors';
-import { getTypefaceId, TYPEFACES } from '@/constants/fonts';
-import type { Language } from '@/constants/languages';
-import { FormatterContext, PreferencesContext, type Preferences } from '@/context/preferences';
+import { getTypefaceId } from '@/constants/fonts';
+import { FormatterContext, PreferencesContext } from '@/context/preferences';
 import { useServices } from '@/context/services';
 import { ThemeContext } from '@/context/theme-context';
 import { useAsyncValue } from '@/context/use-async-value';
 import type { Settings } from '@/lib/database/settings';
-import { createI18n } from '@/lib/i18n/create-i18n';
 import { resolveLocale } from '@/lib/i18n/resolve-locale';
 import { createFormatter } from '@/lib/text/formatter';
+import { loadLanguage } from './load-language';
 
 const DEVICE_SETTINGS: Settings = {
   language: 'system',
@@ -27,16 +24,6 @@ const DEVICE_SETTINGS: Settings = {
   currencyCode: null,
   factSeed: 0,
 };
-
-async function loadLanguage(
-  language: Language,
-  locale: string,
-): Promise<Pick<Preferences, 'i18n' | 'language' | 'locale'>> {
-  const fontAssets = { ...Ionicons.font, ...TYPEFACES[getTypefaceId(language)].assets };
-  // Without its fonts the app is still usable, so their failure does not stop it.
-  const [i18n] = await Promise.all([createI18n(language, locale), loadAsync(fontAssets).catch(console.warn)]);
-  return { i18n, language, locale };
-}
 
 type Props = {
   /** Omitted when the database is unavailable; the device's own settings apply. */

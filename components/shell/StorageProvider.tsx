@@ -4,10 +4,10 @@ import { CurrencyRatesContext, LastInputsContext } from '@/context/preferences';
 import { useServices } from '@/context/services';
 import { useAsyncValue } from '@/context/use-async-value';
 import { listCurrencyRates } from '@/lib/database/currency-rates';
-import { openDatabase } from '@/lib/database/database';
 import { listLastInputs } from '@/lib/database/last-inputs';
 import { NewerSchemaError } from '@/lib/database/migrations';
 import { getSettings } from '@/lib/database/settings';
+import { getSharedDatabase } from '@/lib/database/shared-database';
 import { AppearanceProvider } from './AppearanceProvider';
 import { FailureScreen } from './FailureScreen';
 
@@ -37,7 +37,7 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactNod
     value: database,
     error,
     retry,
-  } = useAsyncValue(useCallback(() => openDatabase(services), [services]));
+  } = useAsyncValue(useCallback(() => getSharedDatabase(services), [services]));
 
   if (error) {
     return (

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { RADIUS, SPACING } from '@/constants/tokens';
+import { useBackPress } from '@/context/services';
 import { createStylesHook } from '@/context/theme-context';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { useKeyboardHeight } from './use-keyboard-height';
+import { usePaperTheme } from './use-paper-theme';
 
 type Props = {
   title: string;
@@ -27,13 +29,16 @@ export function AppDialog(props: Props): ReactNode {
   const { title, description, confirm, cancelLabel, onCancel, isDismissable = true, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const theme = usePaperTheme();
   const keyboardHeight = useKeyboardHeight();
+  useBackPress(true, () => isDismissable && onCancel());
   return (
     <Overlay>
       <Dialog
         visible
+        theme={theme}
         dismissable={isDismissable}
-        dismissableBackButton={isDismissable}
+        dismissableBackButton={false}
         onDismiss={onCancel}
         style={[styles.dialog, { marginBottom: keyboardHeight }]}
       >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '@/constants/app-theme';
+import { NO_LIGATURES } from '@/constants/fonts';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/tokens';
 import { createStylesHook, useTheme } from '@/context/theme-context';
 
@@ -30,6 +31,7 @@ const useStyles = createStylesHook(({ fonts }) => {
       ...metrics,
       ...fonts[weight],
       fontSize: size,
+      fontVariant: NO_LIGATURES,
       textTransform: variant === 'overline' ? 'uppercase' : 'none',
     },
   ]);

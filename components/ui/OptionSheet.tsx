@@ -30,6 +30,8 @@ type Props<Id extends string> = {
   options: SheetOption<Id>[];
   /** What the search runs over; defaults to `options`. */
   searchOptions?: SheetOption<Id>[];
+  /** Opens with the keyboard, for a sheet that was opened in order to search. */
+  focusesSearch?: boolean;
   selectedId?: string;
   onSelect: (id: Id) => void;
   onClose: () => void;
@@ -88,7 +90,12 @@ export function OptionSheet<Id extends string>(props: Props<Id>): ReactNode {
   }
   return (
     <Sheet title={title} onClose={onClose} size="full">
-      <SearchField value={query} onChangeText={setQuery} placeholder={t('search')} />
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        placeholder={t('search')}
+        autoFocus={props.focusesSearch}
+      />
       <BottomSheetFlatList
         data={shownOptions}
         keyExtractor={(option: SheetOption<Id>) => `${option.group} ${option.id}`}

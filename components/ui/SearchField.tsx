@@ -7,7 +7,12 @@ import { useCardStyles } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-type Props = { value: string; onChangeText: (text: string) => void; placeholder: string };
+type Props = {
+  value: string;
+  onChangeText: (text: string) => void;
+  placeholder: string;
+  autoFocus?: boolean;
+};
 
 const MAX_QUERY_LENGTH = 100;
 

@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -39,7 +39,7 @@ export function Sheet({ title, onClose, size = 'content', children }: Props): Re
   const keyboardHeight = useKeyboardHeight();
   const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
   useBackPress(true, onClose);
-  useEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   const header = (
     <View style={styles.header}>
@@ -60,6 +60,8 @@ export function Sheet({ title, onClose, size = 'content', children }: Props): Re
           accessible={false}
           accessibilityRole="none"
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableDynamicSizing={size === 'content'}
           snapPoints={size === 'full' ? FULL_SNAP_POINTS : undefined}
           topInset={insets.top + SPACING.lg}

@@ -4,14 +4,16 @@ import { SPACING } from '@/constants/tokens';
 
 const MIN_TWO_COLUMN_WIDTH = 240;
 
-/** Two equal columns, or one at large text sizes. With `fillsLastRow`, an odd last child takes the row. */
-export function TileGrid({
-  children,
-  fillsLastRow,
-}: {
-  children: ReactNode;
+type Props = {
+  /** A child that is alone in its row takes the row's width. */
   fillsLastRow?: boolean;
-}): ReactNode {
+  /** The children that need a row of their own. */
+  wideIndexes?: number[];
+  children: ReactNode;
+};
+
+/** Two equal columns, or one at large text sizes. */
+export function TileGrid({ fillsLastRow, wideIndexes = [], children }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   return (
@@ -19,7 +21,11 @@ export function TileGrid({
       {Children.toArray(children).map((child, index) => (
         <View
           key={isValidElement(child) ? child.key : index}
-          style={[styles.cell, hasTwoColumns && styles.halfWidth, fillsLastRow && styles.growing]}
+          style={[
+            styles.cell,
+            hasTwoColumns && !wideIndexes.includes(index) && styles.halfWidth,
+            fillsLastRow && styles.growing,
+          ]}
         >
           {child}
         </View>

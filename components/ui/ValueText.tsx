@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, Text, type TextProps } from 'react-native';
+import { PixelRatio, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '@/constants/app-theme';
+import { NO_LIGATURES } from '@/constants/fonts';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/tokens';
 import { useTheme } from '@/context/theme-context';
 import type { TextSegment } from '@/lib/text/formatter';
@@ -15,6 +16,7 @@ export const NO_VALUE_SEGMENTS: TextSegment[] = [{ text: '—', isUnit: false }]
 const MIN_FONT_SIZE = 14;
 const MIN_UNIT_FONT_SIZE = 12;
 const UNIT_SCALE = 0.52;
+const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums', ...NO_LIGATURES] };
 
 /**
  * A large value with smaller units. It shrinks to fit on one line, then wraps; it is never cut off.
@@ -46,6 +48,7 @@ export function ValueText({ segments, variant, color = 'text', style, ...props }
       color={color}
       onLayout={handleLayout}
       style={[
+        TABULAR_FIGURES,
         style,
         fontSize < size && { fontSize, letterSpacing: -0.3 },
         fontSize === minSize && { lineHeight: Math.ceil(minSize * 1.3), minHeight: lineHeight },

@@ -38,6 +38,8 @@ export type Mutation<Argument, Result> = {
 export type Database = {
   query: <Argument, Result>(query: Query<Argument, Result>, argument: Argument) => Promise<Result>;
   mutate: <Argument, Result>(mutation: Mutation<Argument, Result>, argument: Argument) => Promise<Result>;
+  /** Returns the last result of a query without an argument, unless its tables have changed since. */
+  getCachedResult: <Result>(query: Query<never, Result>) => Result | undefined;
   /** Calls `listener` after each commit that names one of `tables`. Returns the unsubscribe function. */
   subscribe: (tables: readonly TableName[], listener: () => void) => () => void;
 };
@@ -84,22 +86,34 @@ export async function openDatabase({
     return result;
   }
 
+  const cachedResults = new Map<Query<never, unknown>, unknown>();
+  function getCachedResult<Result>(query: Query<never, Result>): Result | undefined {
+    return cachedResults.get(query) as Result | undefined;
+  }
+
   const subscriptions = new Set<{ tables: readonly TableName[]; listener: () => void }>();
   return {
-    query: (query, argument) => enqueue(() => query.read(connection, argument)),
-    async mutate(mutation, argument) {
+    query: (query, argument) =>
+      enqueue(async () => {
+        const result = getCachedResult(query) ?? (await query.read(connection, argument));
+        if (argument === undefined) cachedResults.set(query, result);
+        return result;
+      }),
+    getCachedResult,
+    mutate(mutation, argument) {
       const transaction = {
         execute: connection.execute,
         createId,
         timestamp: getCurrentTime().toISOString(),
       };
-      const result = await enqueue(() =>
-        runInTransaction(connection, () => mutation.write(transaction, argument)),
-      );
-      for (const { tables, listener } of subscriptions) {
-        if (tables.some((table) => mutation.tables.includes(table))) listener();
-      }
-      return result;
+      const isAffected = ({ tables }: { tables: readonly TableName[] }): boolean =>
+        tables.some((table) => mutation.tables.includes(table));
+      return enqueue(async () => {
+        const result = await runInTransaction(connection, () => mutation.write(transaction, argument));
+        [...cachedResults.keys()].filter(isAffected).forEach((query) => cachedResults.delete(query));
+        [...subscriptions].filter(isAffected).forEach(({ listener }) => listener());
+        return result;
+      });
     },
     subscribe(tables, listener) {
       const subscription = { tables, listener };
