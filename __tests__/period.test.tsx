@@ -3,12 +3,6 @@ import { renderApp, waitForIdle, type TestApp } from '@/dev/testing/render-app';
 import { openTestDatabase } from '@/dev/testing/test-database';
 import { savePeriodLog } from '@/lib/database/period-logs';
 
-// The real sheet needs Reanimated's UI runtime.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 const context = { today: '2026-06-15', locale: 'en-US', currencyCode: 'USD' };
 const LENGTH_LABEL = 'Typical cycle length';
 const WRITE_FAILURE = /couldn’t be saved/;

@@ -6,21 +6,6 @@ import { createTrack } from '@/lib/database/tracks';
 import { addDays } from '@/lib/dates/calendar-date';
 import { createTemplateSettings } from '@/lib/tracks/track';
 
-// The real sheet needs Reanimated's UI runtime.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
-// Without layout every row is 0 points high, and FlashList would render them all. This is its jestSetup.js,
-// which cannot be imported because it also replaces FlashList with an export that version 2.0.2 lacks.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 52 }),
-}));
-
 const TODAY = '2026-03-03';
 const VALUE_LABEL = /^Value for/;
 const WRITE_FAILURE = /couldn’t be saved/;

@@ -1,5 +1,8 @@
+import type { SqlConnection } from '@/lib/database/sql-connection';
 import type { DeviceServices } from '@/lib/device/device-services';
 import { PHONE_SERVICES } from '@/lib/device/phone-services';
+
+const INITIAL_QUERY = location.search;
 
 function downloadFile(fileName: string, content: string, type: string): void {
   const link = document.createElement('a');
@@ -9,9 +12,21 @@ function downloadFile(fileName: string, content: string, type: string): void {
   URL.revokeObjectURL(link.href);
 }
 
+/** `?sample=year` in the address replaces the preview's data with sample data. */
+async function openPreviewConnection(): Promise<SqlConnection> {
+  const connection = await PHONE_SERVICES.openConnection();
+  const sizeName = new URLSearchParams(INITIAL_QUERY).get('sample');
+  if (sizeName) {
+    const { loadSampleData } = await import('./sample-data');
+    await loadSampleData({ ...PHONE_SERVICES, openConnection: async () => connection }, sizeName);
+  }
+  return connection;
+}
+
 /** The phone's services, with a stand-in for each one that a browser lacks. */
 export const PREVIEW_SERVICES: DeviceServices = {
   ...PHONE_SERVICES,
+  openConnection: openPreviewConnection,
   playHaptic: () => undefined,
   setSystemBarsScheme: () => undefined,
   interceptBackPress(listener) {

@@ -3,11 +3,11 @@ import { test as base, expect, type Locator, type Page } from '@playwright/test'
 /** Every test also fails on an uncaught error, or on a request to anything but the preview's own files. */
 export const test = base.extend<{ guards: void }>({
   guards: [
-    async ({ context, baseURL = '' }, runTest) => {
+    async ({ context, baseURL }, runTest) => {
       const violations: string[] = [];
       context.on('weberror', (webError) => violations.push(`Uncaught error: ${webError.error().message}`));
       await context.route(
-        (url) => url.origin !== new URL(baseURL).origin,
+        (url) => url.origin !== baseURL,
         (route) => {
           violations.push(`External request: ${route.request().url()}`);
           return route.abort();
