@@ -7,6 +7,8 @@ import type { Schedule } from './amortization';
 
 const MAX_POINT_COUNT = 120;
 
+export const YEAR_AXIS: ChartAxis = { label: createMessage('labels.years') };
+export const MONTH_AXIS: ChartAxis = { label: createMessage('labels.months') };
 export const MONEY_AXIS: ChartAxis = {
   describeTick: (amount) => createUnroundedMoneyOutput(amount, { significantDigits: 4 }),
 };

@@ -1,4 +1,4 @@
-import { evaluateErrors, evaluateOutputs } from '@/dev/testing/calculator-assertions';
+import { evaluateErrors, evaluateOutputs, evaluateValid } from '@/dev/testing/calculator-assertions';
 
 const EXAMPLE = { homePrice: '400000', downPayment: '80000', annualRatePercent: '6', termYears: '30' };
 
@@ -14,6 +14,14 @@ describe('mortgage', () => {
   it('gives the first payment of equal principal repayment', () => {
     expect(evaluateOutputs('mortgage', { ...EXAMPLE, repaymentType: 'equalPrincipal' })).toMatchObject({
       totalMonthlyPayment: '2488.89',
+    });
+  });
+
+  it('presents a falling payment as the first payment', () => {
+    const inputs = { ...EXAMPLE, repaymentType: 'equalPrincipal', monthlyFees: '100' };
+    expect(evaluateValid('mortgage', inputs)).toMatchObject({
+      primaryKey: 'firstPayment',
+      outputs: { firstPayment: { value: '2588.89' } },
     });
   });
 

@@ -10,13 +10,13 @@ import {
   convertToCents,
   createScheduleTable,
   getNominalMonthlyRate,
-  MONTHS_PER_YEAR,
   type Schedule,
 } from '../formulas/amortization';
 import { calculateGrowthFactor } from '../formulas/compound-growth';
 import { createCostDonuts } from '../formulas/cost-donut';
-import { MONEY_AXIS, sampleBalances } from '../formulas/money-charts';
+import { MONEY_AXIS, sampleBalances, YEAR_AXIS } from '../formulas/money-charts';
 import { calculateShare, createShareOutput } from '../formulas/shares';
+import { MONTHS_PER_YEAR } from '../formulas/time-units';
 import { defineChoiceInput, defineMoneyInput, defineOptionalInput, definePercentInput } from '../inputs';
 import { HOME_LOAN_INPUTS } from './home-loan-inputs';
 
@@ -97,7 +97,7 @@ function createBalanceChart(schedule: Schedule): LineChart {
   return {
     type: 'lineChart',
     title: createMessage('labels.remainingBalance'),
-    xAxis: { label: createMessage('labels.years') },
+    xAxis: YEAR_AXIS,
     yAxis: MONEY_AXIS,
     series: [{ color: 'accent', style: 'area', points }],
   };
@@ -125,8 +125,8 @@ export const mortgage = defineCalculator({
     const isAnnuity = values.repaymentType === 'annuity';
     const monthlyRate = calculateMonthlyRate(values.annualRatePercent, values.rateConvention);
     const schedule = buildMortgageSchedule(loan, monthlyRate, monthCount, isAnnuity);
-    const firstPayment = convertFromCents(schedule.installments.at(0)?.paymentCents ?? 0n);
-    if (firstPayment.isZero()) return createFieldError('downPayment', 'paymentBelowOneCent');
+    const loanPayment = convertFromCents(schedule.installments.at(0)?.paymentCents ?? 0n);
+    if (loanPayment.isZero()) return createFieldError('downPayment', 'paymentBelowOneCent');
 
     const hasInsuranceRate = !mortgageInsurancePercent.isZero();
     const insuredMonthCount = hasInsuranceRate
@@ -135,7 +135,7 @@ export const mortgage = defineCalculator({
     const convertToMonthly = (annualAmount = ZERO): Decimal =>
       roundToCents(annualAmount.dividedBy(MONTHS_PER_YEAR));
     const parts: PaymentParts = {
-      loanPayment: firstPayment,
+      loanPayment,
       propertyTax: convertToMonthly(values.annualPropertyTax),
       homeInsurance: convertToMonthly(values.annualHomeInsurance),
       fees: values.monthlyFees ?? ZERO,
@@ -147,10 +147,11 @@ export const mortgage = defineCalculator({
     const loanAmount = createMoneyOutput(loan);
 
     return {
-      primaryKey: 'totalMonthlyPayment',
+      primaryKey: isAnnuity ? 'totalMonthlyPayment' : 'firstPayment',
       outputs: {
         totalMonthlyPayment: createMoneyOutput(total, { unitLabel: isAnnuity ? 'perMonth' : undefined }),
-        principalAndInterest: createMoneyOutput(firstPayment),
+        firstPayment: isAnnuity ? undefined : createMoneyOutput(total),
+        principalAndInterest: createMoneyOutput(loanPayment),
         loanAmount,
         loanToValuePercent: loanToValue,
         totalInterest: createMoneyOutput(schedule.totalInterest),
@@ -159,7 +160,7 @@ export const mortgage = defineCalculator({
           : undefined,
       },
       summary: createMessage(`summaries.${values.repaymentType}`, { count: termYears, loan: loanAmount }),
-      cardDetail: isAnnuity ? undefined : createMessage('labels.firstPayment'),
+      cardDetail: isAnnuity ? undefined : createMessage('outputs.firstPayment'),
       detailKeys: ['loanAmount', 'loanToValuePercent', 'totalInterest', 'mortgageInsuranceMonths'],
       insight: createMessage(`insights.${values.repaymentType}`, {
         payment: createMoneyOutput(total),
