@@ -5,7 +5,7 @@ export type PeriodLog = { startDate: CalendarDate; endDate?: CalendarDate };
 /** Both ends are included. */
 export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };
 
-export type PredictedCycle = {
+type PredictedCycle = {
   period: DateRange;
   /** The fertile window and the ovulation precede `period`. */
   fertileWindow: DateRange;

@@ -29,8 +29,8 @@ type GlassProps = { index: number; width: number; shares: GlassRow['shares'] };
 function Glass({ index, width, shares }: GlassProps): ReactNode {
   const { colors, chartColors } = useTheme();
   const getLevelAfter = (shareCount: number): number => {
-    const pouredAmount = shares.slice(0, shareCount).reduce((sum, share) => sum + share.amount, 0);
-    return Math.min(Math.max(pouredAmount - index, 0), 1);
+    const cumulativeAmount = shares.slice(0, shareCount).reduce((sum, share) => sum + share.amount, 0);
+    return Math.min(Math.max(cumulativeAmount - index, 0), 1);
   };
   return (
     <Svg width={width} height={width / GLASS_ASPECT_RATIO} viewBox="0 0 30 40">

@@ -4,7 +4,7 @@ import type { Dimension } from '@/lib/calculators/home/diagrams';
 type Side = Dimension['side'];
 
 /** In points, around the scaled shape. */
-export type Margins = Record<Side, number>;
+type Margins = Record<Side, number>;
 
 type Bounds = { minX: number; maxY: number; width: number; height: number };
 

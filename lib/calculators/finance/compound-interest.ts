@@ -10,17 +10,16 @@ import {
   calculateLogarithm,
   estimateBalance,
 } from '../formulas/compound-growth';
-import { MONEY_AXIS, samplePoints } from '../formulas/money-charts';
+import { MONEY_AXIS, samplePoints, YEAR_AXIS } from '../formulas/money-charts';
 import { createShareOutput } from '../formulas/shares';
 import {
   defineChoiceInput,
   defineMoneyInput,
-  defineNumberInput,
   defineOptionalInput,
   definePercentInput,
   defineToggleInput,
 } from '../inputs';
-import { MAX_TERM_YEARS, PERIODS_PER_YEAR, RESULT_LIMIT, YEAR_AXIS } from './periods';
+import { PERIODS_PER_YEAR, RESULT_LIMIT, TERM_YEARS_INPUT } from './periods';
 
 type Plan = {
   principal: Decimal;
@@ -111,13 +110,7 @@ export const compoundInterest = defineCalculator({
   inputs: {
     principal: defineMoneyInput({ min: 0, max: 1e12, example: 10000 }),
     annualRatePercent: definePercentInput({ min: 0, max: 100, example: 5, isHalfWidth: true }),
-    termYears: defineNumberInput({
-      min: 0.01,
-      max: MAX_TERM_YEARS,
-      example: 10,
-      unitLabel: 'years',
-      isHalfWidth: true,
-    }),
+    termYears: TERM_YEARS_INPUT,
     compoundingFrequency: defineChoiceInput({
       options: ['annually', 'semiannually', 'quarterly', 'monthly', 'daily', 'continuously'],
       example: 'monthly',

@@ -9,11 +9,13 @@ import {
   convertFromCents,
   convertToCents,
   createCentsMultiplier,
+  createFixedPaymentRule,
   createScheduleTable,
   getNominalMonthlyRate,
+  type PaymentRule,
   type Schedule,
 } from '../formulas/amortization';
-import { MONEY_AXIS, sampleBalances } from '../formulas/money-charts';
+import { MONEY_AXIS, MONTH_AXIS, sampleBalances } from '../formulas/money-charts';
 import {
   defineIntegerInput,
   defineModeInput,
@@ -21,15 +23,9 @@ import {
   defineOptionalInput,
   definePercentInput,
 } from '../inputs';
-import { MAX_TERM_MONTHS, MAX_TERM_YEARS, MONTH_AXIS } from './periods';
+import { MAX_TERM_MONTHS, MAX_TERM_YEARS } from './periods';
 
 type Debt = { principal: Decimal; monthlyRate: Decimal };
-type PaymentRule = (interestCents: bigint, balanceCents: bigint) => bigint;
-
-function createFixedPaymentRule(payment: Decimal): PaymentRule {
-  const paymentCents = convertToCents(payment);
-  return () => paymentCents;
-}
 
 function createMinimumPaymentRule(principalPercent: Decimal, floor: Decimal): PaymentRule {
   const calculatePrincipalCents = createCentsMultiplier(principalPercent.dividedBy(100));

@@ -4,10 +4,10 @@ import { createMoneyOutput, createNumberOutput } from '@/lib/text/outputs';
 import type { LineChart } from '../charts';
 import { createFieldError, defineCalculator } from '../define-calculator';
 import { calculateGrowthFactor } from '../formulas/compound-growth';
-import { MONEY_AXIS, samplePoints } from '../formulas/money-charts';
+import { MONEY_AXIS, samplePoints, YEAR_AXIS } from '../formulas/money-charts';
 import { createShareOutput } from '../formulas/shares';
-import { defineMoneyInput, defineNumberInput, defineOptionalInput, definePercentInput } from '../inputs';
-import { MAX_TERM_YEARS, RESULT_LIMIT, YEAR_AXIS } from './periods';
+import { defineMoneyInput, defineOptionalInput, definePercentInput } from '../inputs';
+import { RESULT_LIMIT, TERM_YEARS_INPUT } from './periods';
 
 function createInflationChart(amount: number, annualRate: number, termYears: number): LineChart {
   const costs = samplePoints(termYears, (year) => amount * Math.pow(1 + annualRate, year));
@@ -27,13 +27,7 @@ export const inflation = defineCalculator({
   inputs: {
     amount: defineMoneyInput({ min: 0.01, max: 1e12, example: 1000 }),
     annualInflationPercent: definePercentInput({ min: -20, max: 1000, example: 3, isHalfWidth: true }),
-    termYears: defineNumberInput({
-      min: 0.01,
-      max: MAX_TERM_YEARS,
-      example: 10,
-      unitLabel: 'years',
-      isHalfWidth: true,
-    }),
+    termYears: TERM_YEARS_INPUT,
     nominalGrowthPercent: defineOptionalInput(definePercentInput({ min: -99, max: 1000 })),
   },
   compute({ amount, annualInflationPercent, termYears, nominalGrowthPercent }) {

@@ -5,7 +5,7 @@ import { createFieldError, createNote, defineCalculator } from '../define-calcul
 import {
   buildSchedule,
   calculateAnnuityPayment,
-  convertToCents,
+  createFixedPaymentRule,
   createScheduleTable,
   getNominalMonthlyRate,
   type Schedule,
@@ -25,15 +25,13 @@ export const loanPayment = defineCalculator({
     const monthlyPayment = roundToCents(calculateAnnuityPayment(principal, monthlyRate, termMonths));
     if (monthlyPayment.isZero()) return createFieldError('principal', 'paymentBelowOneCent');
 
-    const buildFixedSchedule = (payment: Decimal): Schedule => {
-      const paymentCents = convertToCents(payment);
-      return buildSchedule({
+    const buildFixedSchedule = (payment: Decimal): Schedule =>
+      buildSchedule({
         principal,
         monthlyRate,
         maxMonthCount: termMonths,
-        getPaymentCents: () => paymentCents,
+        getPaymentCents: createFixedPaymentRule(payment),
       });
-    };
     const plannedPayment = monthlyPayment.plus(extraMonthlyPayment);
     const schedule = buildFixedSchedule(plannedPayment);
     const paymentCount = schedule.installments.length;

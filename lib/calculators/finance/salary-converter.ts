@@ -2,6 +2,7 @@ import { Decimal, ZERO } from '@/lib/numbers/decimal';
 import { createMessage, type MoneyOutput } from '@/lib/text/display-text';
 import { createMoneyOutput, createNumberOutput } from '@/lib/text/outputs';
 import { createFieldError, defineCalculator } from '../define-calculator';
+import { HOURS_PER_DAY } from '../formulas/time-units';
 import {
   defineChoiceInput,
   defineIntegerInput,
@@ -11,7 +12,6 @@ import {
 } from '../inputs';
 import { PERIODS_PER_YEAR } from './periods';
 
-const HOURS_PER_DAY = 24;
 const PAY_PERIODS = ['hourly', 'daily', 'weekly', 'biweekly', 'semimonthly', 'monthly', 'annually'] as const;
 
 type PayPeriod = (typeof PAY_PERIODS)[number];

@@ -2,7 +2,7 @@ import { roundToCents, type Decimal } from '@/lib/numbers/decimal';
 import { createMessage } from '@/lib/text/display-text';
 import { createMoneyOutput, createPercentOutput } from '@/lib/text/outputs';
 import { defineCalculator } from '../define-calculator';
-import { calculateShare } from '../formulas/shares';
+import { calculateShare, removePercentIncrease } from '../formulas/shares';
 import { defineModeInput, defineMoneyInput, definePercentInput } from '../inputs';
 
 type Receipt = { net: Decimal; tax: Decimal };
@@ -12,7 +12,7 @@ function addTax(net: Decimal, ratePercent: Decimal): Receipt {
 }
 
 function removeTax(gross: Decimal, ratePercent: Decimal): Receipt {
-  const net = roundToCents(gross.times(100).dividedBy(ratePercent.plus(100)));
+  const net = roundToCents(removePercentIncrease(gross, ratePercent));
   return { net, tax: roundToCents(gross).minus(net) };
 }
 

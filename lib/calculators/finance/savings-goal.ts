@@ -9,19 +9,19 @@ import {
   calculateLogarithm,
   estimateBalance,
 } from '../formulas/compound-growth';
-import { MONEY_AXIS, samplePoints } from '../formulas/money-charts';
+import { MONEY_AXIS, MONTH_AXIS, samplePoints } from '../formulas/money-charts';
 import { createShareOutput } from '../formulas/shares';
 import { defineIntegerInput, defineMoneyInput, defineOptionalInput, definePercentInput } from '../inputs';
-import { MAX_TERM_MONTHS, MAX_TERM_YEARS, MONTH_AXIS, PERIODS_PER_YEAR } from './periods';
+import { MAX_TERM_MONTHS, MAX_TERM_YEARS, PERIODS_PER_YEAR } from './periods';
 
 /** `logGrowth` is ln(1 + `monthlyRate`). */
 type Goal = { target: Decimal; savings: Decimal; monthlyRate: Decimal; logGrowth: Decimal };
 
-/** The balance after `monthCount` months is grownSavings + deposit × depositFactor. */
-function projectGoal(goal: Goal, monthCount: number): { grownSavings: Decimal; depositFactor: Decimal } {
+/** The balance after `monthCount` months is compoundedSavings + deposit × depositFactor. */
+function projectGoal(goal: Goal, monthCount: number): { compoundedSavings: Decimal; depositFactor: Decimal } {
   const growth = calculateExponential(goal.logGrowth.times(monthCount));
   return {
-    grownSavings: goal.savings.times(growth),
+    compoundedSavings: goal.savings.times(growth),
     depositFactor: calculateAccumulationFactor(goal.monthlyRate, growth, monthCount),
   };
 }
@@ -32,8 +32,8 @@ function countMonthsToGoal(goal: Goal, deposit: Decimal): number | undefined {
   let upperBound = MAX_TERM_MONTHS + 1;
   while (lowerBound < upperBound) {
     const monthCount = Math.floor((lowerBound + upperBound) / 2);
-    const { grownSavings, depositFactor } = projectGoal(goal, monthCount);
-    const balance = removeRoundingError(grownSavings.plus(deposit.times(depositFactor)));
+    const { compoundedSavings, depositFactor } = projectGoal(goal, monthCount);
+    const balance = removeRoundingError(compoundedSavings.plus(deposit.times(depositFactor)));
     if (balance.gte(goal.target)) upperBound = monthCount;
     else lowerBound = monthCount + 1;
   }
@@ -103,10 +103,13 @@ export const savingsGoal = defineCalculator({
       return createFieldError('plannedMonthlyDeposit', 'goalNotReached', { maxYears: MAX_TERM_YEARS });
     }
 
-    const { grownSavings, depositFactor } = projectGoal(goal, termMonths);
-    const deposit = Decimal.max(0, roundUpToCents(targetAmount.minus(grownSavings).dividedBy(depositFactor)));
+    const { compoundedSavings, depositFactor } = projectGoal(goal, termMonths);
+    const deposit = Decimal.max(
+      0,
+      roundUpToCents(targetAmount.minus(compoundedSavings).dividedBy(depositFactor)),
+    );
     const totalDeposits = deposit.times(termMonths);
-    const finalBalance = grownSavings.plus(deposit.times(depositFactor));
+    const finalBalance = compoundedSavings.plus(deposit.times(depositFactor));
     const statusId = classifyGoal(goal, deposit);
     const goalStatus = createVerdictOutput(statusId);
     const parameters = { count: termMonths, target: createMoneyOutput(targetAmount) };

@@ -10,6 +10,7 @@ import {
 import { createFieldError, defineCalculator } from '../define-calculator';
 import { createInterestDonut } from '../formulas/money-charts';
 import { calculateShare } from '../formulas/shares';
+import { DAYS_PER_YEAR } from '../formulas/time-units';
 import {
   defineChoiceInput,
   defineDateInput,
@@ -20,7 +21,7 @@ import {
 } from '../inputs';
 import { MAX_TERM_YEARS, TERM_UNITS_PER_YEAR } from './periods';
 
-const DAYS_PER_YEAR = { actual365: 365, actual360: 360 };
+const BASIS_DAY_COUNTS = { actual365: DAYS_PER_YEAR, actual360: 360 };
 
 const dayCountBasis = defineChoiceInput({ options: ['actual365', 'actual360'] });
 const defineTermInput = (unitLabel: string, example: number) =>
@@ -51,7 +52,9 @@ export const simpleInterest = defineCalculator({
     if (termLength.lessThan(0)) return createFieldError('endDate', 'endBeforeStart');
 
     const unitsPerYear =
-      'dayCountBasis' in termMode ? DAYS_PER_YEAR[termMode.dayCountBasis] : TERM_UNITS_PER_YEAR[termMode.id];
+      'dayCountBasis' in termMode
+        ? BASIS_DAY_COUNTS[termMode.dayCountBasis]
+        : TERM_UNITS_PER_YEAR[termMode.id];
     const years = termLength.dividedBy(unitsPerYear);
     if (removeRoundingError(years).greaterThan(MAX_TERM_YEARS)) {
       return createFieldError(isDateRange ? 'endDate' : 'termLength', 'termTooLong', {

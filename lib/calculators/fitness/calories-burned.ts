@@ -5,10 +5,10 @@ import type { ComparisonBars } from '../charts';
 import { defineCalculator } from '../define-calculator';
 import { bodyWeightInput } from '../formulas/body-inputs';
 import { createCalorieOutput } from '../formulas/energy-expenditure';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../formulas/time-units';
 import { defineDurationInput, defineModeInput, defineNumberInput } from '../inputs';
 import { ACTIVITIES, type ActivityId } from './activities';
 
-const SECONDS_PER_HOUR = 3600;
 const COMPARED_ACTIVITY_IDS: ActivityId[] = ['walkingBrisk', 'cyclingModerate', 'runningModerate'];
 
 type Workout = { weight: Decimal; duration: number };
@@ -24,7 +24,7 @@ function calculateCalories(met: DecimalValue, { weight, duration }: Workout): De
     .times(met)
     .times(3.5)
     .times(duration)
-    .dividedBy(200 * 60);
+    .dividedBy(200 * SECONDS_PER_MINUTE);
 }
 
 function classifyIntensity(met: Decimal): string {

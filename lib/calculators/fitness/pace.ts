@@ -4,6 +4,7 @@ import { createNumberOutput, createQuantityOutput } from '@/lib/text/outputs';
 import { convertQuantity } from '@/lib/units/convert';
 import type { Table, TableRow } from '../charts';
 import { createNote, defineCalculator, type ComputeContext } from '../define-calculator';
+import { SECONDS_PER_HOUR } from '../formulas/time-units';
 import { defineChoiceInput, defineDurationInput, defineModeInput, defineQuantityInput } from '../inputs';
 import type { ExampleContext, ParsedValues } from '../inputs/input';
 import {
@@ -14,7 +15,6 @@ import {
   type PaceUnit,
 } from './running';
 
-const SECONDS_PER_HOUR = 3600;
 const MAX_RUNNING_KILOMETERS_PER_HOUR = 45;
 
 type Run = { kilometers: Decimal; seconds: Decimal; paceUnit: PaceUnit };

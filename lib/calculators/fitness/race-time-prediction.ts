@@ -3,6 +3,7 @@ import { createMessage, createTextList, type DisplayText } from '@/lib/text/disp
 import { createQuantityOutput, createVerdictOutput } from '@/lib/text/outputs';
 import type { Table } from '../charts';
 import { createFieldError, createNote, defineCalculator } from '../define-calculator';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../formulas/time-units';
 import {
   defineDurationInput,
   defineModeInput,
@@ -74,7 +75,11 @@ export const raceTimePrediction = defineCalculator({
       usExample: 6,
       shortcuts: RACE_SHORTCUTS,
     }),
-    recentTime: defineDurationInput({ minSeconds: 3 * 60, maxSeconds: 30 * 3600, example: '0:50:00' }),
+    recentTime: defineDurationInput({
+      minSeconds: 3 * SECONDS_PER_MINUTE,
+      maxSeconds: 30 * SECONDS_PER_HOUR,
+      example: '0:50:00',
+    }),
     targetRace: defineModeInput({
       modes: {
         fiveKilometers: {},

@@ -6,6 +6,7 @@ import type { ProgressBar } from '../charts';
 import { createNote, defineCalculator } from '../define-calculator';
 import { defineHeightInput, defineTapeInput, optionalBodyWeightInput } from '../formulas/body-inputs';
 import { createCalorieOutput } from '../formulas/energy-expenditure';
+import { SECONDS_PER_MINUTE } from '../formulas/time-units';
 import { defineIntegerInput, defineModeInput, defineOptionalInput, defineQuantityInput } from '../inputs';
 
 const STEP_LENGTH_PER_HEIGHT = 0.414;
@@ -78,7 +79,7 @@ export const stepDistance = defineCalculator({
           displayUnit: measuredStepLength ? context.getUnit('measuredStepLength') : systemLengthUnit,
           maxFractionDigits: 1,
         }),
-        walkingTime: createDurationOutput(stepCount.times(60).dividedBy(stepsPerMinute), {
+        walkingTime: createDurationOutput(stepCount.times(SECONDS_PER_MINUTE).dividedBy(stepsPerMinute), {
           format: 'largestUnits',
         }),
         activeCalories:

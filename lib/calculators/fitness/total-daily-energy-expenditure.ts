@@ -13,11 +13,11 @@ import {
   createDailyCalorieOutput,
   defineActivityLevelInput,
 } from '../formulas/energy-expenditure';
+import { DAYS_PER_WEEK } from '../formulas/time-units';
 import { defineOptionalInput, definePercentInput } from '../inputs';
 import type { CalculatorLink } from './diagrams';
 
 const DIGESTION_SHARE = 0.1;
-const DAYS_PER_WEEK = 7;
 const SLICES = [
   { outputKey: 'restingEnergy', color: 'accent' },
   { outputKey: 'activityEnergy', color: 'teal' },

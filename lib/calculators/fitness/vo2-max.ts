@@ -5,6 +5,7 @@ import { convertQuantity } from '@/lib/units/convert';
 import { createFieldError, defineCalculator } from '../define-calculator';
 import { ADULT_AGE, defineBodyWeightInput, defineSexInput } from '../formulas/body-inputs';
 import { createRatingGauge, findRatingId, type RatingScale } from '../formulas/rating-scale';
+import { SECONDS_PER_MINUTE } from '../formulas/time-units';
 import {
   defineDurationInput,
   defineIntegerInput,
@@ -37,7 +38,11 @@ const inputs = {
         }),
       },
       rockportWalk: {
-        walkTime: defineDurationInput({ minSeconds: 9 * 60, maxSeconds: 30 * 60, example: '0:14:00' }),
+        walkTime: defineDurationInput({
+          minSeconds: 9 * SECONDS_PER_MINUTE,
+          maxSeconds: 30 * SECONDS_PER_MINUTE,
+          example: '0:14:00',
+        }),
         finishHeartRate: defineHeartRateInput({ min: 60, max: 220, example: 130 }),
         weight: defineBodyWeightInput({ max: 200, example: 70 }),
       },

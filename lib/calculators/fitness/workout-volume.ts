@@ -8,6 +8,7 @@ import {
 } from '@/lib/text/outputs';
 import type { ComparisonBars } from '../charts';
 import { defineCalculator } from '../define-calculator';
+import { calculateChangePercent } from '../formulas/shares';
 import {
   defineIntegerInput,
   defineLabelInput,
@@ -108,7 +109,7 @@ export const workoutVolume = defineCalculator({
     const totalVolume = createWeightOutput(volume);
     const setCount = countSets(sets);
     const loadedRepetitions = countRepetitions(sets.filter((row) => row.weight.greaterThan(0)));
-    const changePercent = previousVolume && volume.dividedBy(previousVolume).minus(1).times(100);
+    const changePercent = previousVolume && calculateChangePercent(volume, previousVolume);
     const summary = describeEffort(sets);
 
     return {

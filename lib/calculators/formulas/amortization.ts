@@ -3,9 +3,10 @@ import { createMessage } from '@/lib/text/display-text';
 import { createIntegerOutput, createMoneyOutput } from '@/lib/text/outputs';
 import type { Table, TableRow } from '../charts';
 import { NEGLIGIBLE_RATE } from './compound-growth';
+import { MONTHS_PER_YEAR } from './time-units';
 
 /** One month of a schedule. Amounts are whole cents: BigInt keeps 600 exact rows within a frame. */
-export type Installment = { interestCents: bigint; paymentCents: bigint; balanceCents: bigint };
+type Installment = { interestCents: bigint; paymentCents: bigint; balanceCents: bigint };
 
 export type Schedule = {
   installments: Installment[];
@@ -14,16 +15,17 @@ export type Schedule = {
   finalPayment: Decimal;
 };
 
+/** Returns the planned payment of a month; the schedule caps it at the amount due. */
+export type PaymentRule = (interestCents: bigint, balanceCents: bigint) => bigint;
+
 type ScheduleTerms = {
   principal: Decimal;
   monthlyRate: Decimal;
   /** Month `maxMonthCount` pays all that is still due. */
   maxMonthCount: number;
-  /** Returns the planned payment of a month; it is capped at the amount due. */
-  getPaymentCents: (interestCents: bigint, balanceCents: bigint) => bigint;
+  getPaymentCents: PaymentRule;
 };
 
-export const MONTHS_PER_YEAR = 12;
 /** Half of the 9th decimal of a currency unit is 1/20,000,000 of a cent; see removeRoundingError. */
 const ROUNDING_TOLERANCE_DIVISOR = 20_000_000n;
 
@@ -57,6 +59,11 @@ export function calculateAnnuityPayment(
   if (monthlyRate.lessThan(NEGLIGIBLE_RATE)) return principal.dividedBy(monthCount);
   const growth = monthlyRate.plus(1).pow(monthCount);
   return principal.times(monthlyRate).times(growth).dividedBy(growth.minus(1));
+}
+
+export function createFixedPaymentRule(payment: Decimal): PaymentRule {
+  const paymentCents = convertToCents(payment);
+  return () => paymentCents;
 }
 
 export function buildSchedule({

@@ -4,6 +4,7 @@ import { createIntegerOutput } from '@/lib/text/outputs';
 import { defineChoiceInput } from '../inputs';
 import type { ChoiceInput } from '../inputs/input';
 import type { Sex } from './body-inputs';
+import { calculateShare } from './shares';
 
 /** `height` is in centimeters and `weight` in kilograms. Every rate below is in kilocalories a day. */
 export type BodyProfile = { sex: Sex; age: number; height: Decimal; weight: Decimal };
@@ -51,7 +52,7 @@ export function calculateHarrisBenedictRate(profile: BodyProfile): Decimal {
 }
 
 export function calculateKatchMcArdleRate(weight: Decimal, bodyFatPercent: Decimal): Decimal {
-  const leanMass = weight.times(Decimal.sub(100, bodyFatPercent)).dividedBy(100);
+  const leanMass = weight.minus(calculateShare(weight, bodyFatPercent));
   return leanMass.times(21.6).plus(370);
 }
 

@@ -1,6 +1,6 @@
 import { roundToCents, type Decimal } from '@/lib/numbers/decimal';
 import { convertQuantity } from '@/lib/units/convert';
-import { defineQuantityInput } from '../inputs';
+import { defineMoneyInput, defineQuantityInput } from '../inputs';
 import type { QuantityInput } from '../inputs/input';
 
 /** The volume that a pump price refers to, by option id. Saved inputs use both ids of the US gallon. */
@@ -12,6 +12,9 @@ export const FUEL_PRICE_UNITS = {
 } as const;
 
 type FuelPrice = { amount: Decimal; unitId: keyof typeof FUEL_PRICE_UNITS };
+
+/** The price of a kilowatt-hour. */
+export const ELECTRICITY_PRICE_INPUT = defineMoneyInput({ min: 0, max: 100_000, example: 0.25 });
 
 /** `example` and the parsed value are in L/100 km; `usExample` is in miles per US gallon. */
 export function defineFuelConsumptionInput(examples: {

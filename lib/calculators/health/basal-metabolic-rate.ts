@@ -13,9 +13,9 @@ import {
   createCalorieOutput,
   createDailyCalorieOutput,
 } from '../formulas/energy-expenditure';
+import { HOURS_PER_DAY } from '../formulas/time-units';
 import { defineModeInput, definePercentInput } from '../inputs';
 
-const HOURS_PER_DAY = 24;
 const LOW_ESTIMATE_FACTOR = 0.9;
 const HIGH_ESTIMATE_FACTOR = 1.1;
 

@@ -9,6 +9,7 @@ import {
   type Sex,
 } from '../formulas/body-inputs';
 import { createRatingGauge, findRatingId, type RatingScale } from '../formulas/rating-scale';
+import { calculateShare } from '../formulas/shares';
 import { defineModeInput } from '../inputs';
 import type { MeasuringGuide, MeasuringSite } from './diagrams';
 
@@ -99,7 +100,7 @@ export const bodyFat = defineCalculator({
     const bodyFatPercent = createNumberOutput(percent, { unit: 'percent', fractionDigits: 1 });
     const createMassOutput = (sharePercent: Decimal) =>
       weight &&
-      createQuantityOutput(weight.times(sharePercent).dividedBy(100), {
+      createQuantityOutput(calculateShare(weight, sharePercent), {
         unit: 'kilogram',
         displayUnit: getUnit('weight'),
         fractionDigits: 1,

@@ -3,6 +3,7 @@ import { createMessage, createTextList } from '@/lib/text/display-text';
 import { createDateOutput, createIntegerOutput, createVerdictOutput } from '@/lib/text/outputs';
 import type { ProgressBar } from '../charts';
 import { createFieldError, createNote, defineCalculator } from '../define-calculator';
+import { DAYS_PER_WEEK } from '../formulas/time-units';
 import { defineDateInput, defineIntegerInput, defineModeInput } from '../inputs';
 
 // Gestational age counts days from the first day of the last period of a standard cycle.
@@ -12,7 +13,6 @@ const SECOND_TRIMESTER_AGE = 98;
 const THIRD_TRIMESTER_AGE = 196;
 const AGE_AT_DUE_DATE = 280;
 const MAX_AGE = 308;
-const DAYS_PER_WEEK = 7;
 
 type Method =
   | { id: 'lastPeriod'; cycleLength: number }

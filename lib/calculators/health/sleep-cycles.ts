@@ -1,6 +1,7 @@
 import { createMessage, createTextList } from '@/lib/text/display-text';
-import { createDurationOutput, createIntegerOutput, createTimeOutput } from '@/lib/text/outputs';
+import { createIntegerOutput, createTimeOutput } from '@/lib/text/outputs';
 import { defineCalculator } from '../define-calculator';
+import { createMinutesOutput } from '../formulas/minute-outputs';
 import { defineIntegerInput, defineModeInput, defineTimeInput } from '../inputs';
 import type { SleepOption, SleepTimeline } from './diagrams';
 
@@ -27,8 +28,7 @@ export const sleepCycles = defineCalculator({
     const direction = mode.id === 'wakeAt' ? -1 : 1;
     const createTime = (count: number) =>
       createTimeOutput(mode.time + direction * (sleepLatencyMinutes + count * cycleMinutes));
-    const createDuration = (count: number) =>
-      createDurationOutput(count * cycleMinutes * 60, { format: 'hoursMinutes' });
+    const createDuration = (count: number) => createMinutesOutput(count * cycleMinutes);
 
     const cycleCount = Math.ceil(MIN_SLEEP_MINUTES / cycleMinutes);
     const recommendedTime = createTime(cycleCount);

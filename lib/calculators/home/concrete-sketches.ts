@@ -5,14 +5,14 @@ import {
   createDimension,
   createPoints,
   type Coordinates,
-  type LabelledLength,
+  type LabeledLength,
 } from './drawing-geometry';
 
 /** In this oblique projection, one unit of depth moves a point by these amounts. */
 const DEPTH_X = 0.45;
 const DEPTH_Y = 0.35;
 
-type Steps = { count: number; run: LabelledLength; rise: LabelledLength; width: LabelledLength };
+type Steps = { count: number; run: LabeledLength; rise: LabeledLength; width: LabeledLength };
 
 /** Draws solid steps that descend to the right. A slab is a single step. */
 export function createStepsSketch({ count, run, rise, width }: Steps): ScaleDrawing {
@@ -65,7 +65,7 @@ export function createStepsSketch({ count, run, rise, width }: Steps): ScaleDraw
   };
 }
 
-export function createCylinderSketch(diameter: LabelledLength, height: LabelledLength): ScaleDrawing {
+export function createCylinderSketch(diameter: LabeledLength, height: LabeledLength): ScaleDrawing {
   const radius = diameter.value / 2;
   const radii: Coordinates = [radius, radius * DEPTH_Y];
   const topCenter: Coordinates = [0, height.value];

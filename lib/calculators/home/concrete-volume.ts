@@ -18,12 +18,12 @@ import type { ModeValue } from '../inputs/choice-input';
 import { createCylinderSketch, createStepsSketch } from './concrete-sketches';
 import type { ScaleDrawing } from './diagrams';
 import {
+  calculateCircleArea,
   convertCentimetersToMeters,
   countPieces,
-  createLabelledLength,
+  createLabeledLength,
   defineLengthInput,
   isUsUnit,
-  PI,
 } from './measurements';
 
 const CUBIC_FEET_PER_POUND = '0.0075';
@@ -71,8 +71,8 @@ function calculatePieceVolume(shape: Shape): Decimal {
     case 'slab':
       return shape.length.times(shape.width).times(convertCentimetersToMeters(shape.thickness));
     case 'cylinder': {
-      const radius = convertCentimetersToMeters(shape.diameter).dividedBy(2);
-      return PI.times(radius.pow(2)).times(convertCentimetersToMeters(shape.height));
+      const baseArea = calculateCircleArea(convertCentimetersToMeters(shape.diameter));
+      return baseArea.times(convertCentimetersToMeters(shape.height));
     }
     case 'stairs': {
       const stepArea = convertCentimetersToMeters(shape.stepRise).times(
@@ -84,7 +84,7 @@ function calculatePieceVolume(shape: Shape): Decimal {
 }
 
 function drawShape(shape: Shape, getUnit: ComputeContext['getUnit']): ScaleDrawing {
-  const labelMeters = (meters: Decimal, path: string) => createLabelledLength(meters, getUnit(path));
+  const labelMeters = (meters: Decimal, path: string) => createLabeledLength(meters, getUnit(path));
   const labelCentimeters = (centimeters: Decimal, path: string) =>
     labelMeters(convertCentimetersToMeters(centimeters), path);
   switch (shape.id) {

@@ -7,7 +7,7 @@ const ARC_SEGMENT_COUNT = 72;
 export type Coordinates = [x: number, y: number];
 
 /** A length in drawing units with its text in the user's unit. */
-export type LabelledLength = { value: number; label: DisplayText };
+export type LabeledLength = { value: number; label: DisplayText };
 
 export function createPoints(...coordinates: Coordinates[]): ChartPoint[] {
   return coordinates.map(([x, y]) => ({ x, y }));

@@ -4,18 +4,16 @@ import { createMoneyOutput, createNumberOutput } from '@/lib/text/outputs';
 import { convertQuantity } from '@/lib/units/convert';
 import type { Donut, Table } from '../charts';
 import { createFieldError, defineCalculator } from '../define-calculator';
+import { ELECTRICITY_PRICE_INPUT } from '../formulas/fuel';
 import { calculateShare } from '../formulas/shares';
-import {
-  defineMoneyInput,
-  defineNumberInput,
-  defineOptionalInput,
-  definePercentInput,
-  defineQuantityInput,
-} from '../inputs';
+import { DAYS_PER_WEEK, DAYS_PER_YEAR, HOURS_PER_DAY, MONTHS_PER_YEAR } from '../formulas/time-units';
+import { defineNumberInput, defineOptionalInput, definePercentInput, defineQuantityInput } from '../inputs';
 
-const HOURS_PER_DAY = 24;
-const DAYS_PER_WEEK = 7;
-const DAYS_PER_PERIOD = { day: 1, month: new Decimal(365).dividedBy(12), year: 365 };
+const DAYS_PER_PERIOD = {
+  day: 1,
+  month: new Decimal(DAYS_PER_YEAR).dividedBy(MONTHS_PER_YEAR),
+  year: DAYS_PER_YEAR,
+};
 const PERIODS = ['day', 'month', 'year'] as const;
 
 type Period = (typeof PERIODS)[number];
@@ -71,7 +69,7 @@ export const electricityCost = defineCalculator({
     power: defineQuantityInput({ units: ['watt', 'kilowatt'], min: 0.01, max: 1e6, example: 1500 }),
     hoursPerDay: defineNumberInput({ min: 0, max: HOURS_PER_DAY, example: 3, isHalfWidth: true }),
     daysPerWeek: defineNumberInput({ min: 0, max: DAYS_PER_WEEK, example: 7, isHalfWidth: true }),
-    pricePerKilowattHour: defineMoneyInput({ min: 0, max: 100000, example: 0.25 }),
+    pricePerKilowattHour: ELECTRICITY_PRICE_INPUT,
     dutyCyclePercent: defineOptionalInput(definePercentInput({ min: 1, max: 100 })),
     standbyPower: defineOptionalInput(
       defineQuantityInput({ units: ['watt', 'kilowatt'], min: 0, max: 10000 }),

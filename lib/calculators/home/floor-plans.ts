@@ -6,7 +6,7 @@ import {
   createDimension,
   createPoints,
   createRectangle,
-  type LabelledLength,
+  type LabeledLength,
 } from './drawing-geometry';
 
 function createFloorPlan(points: ChartPoint[], dimensions: Dimension[]): ScaleDrawing {
@@ -18,18 +18,18 @@ function createFloorPlan(points: ChartPoint[], dimensions: Dimension[]): ScaleDr
   };
 }
 
-export function createSideDimensions(length: LabelledLength, width: LabelledLength): Dimension[] {
+export function createSideDimensions(length: LabeledLength, width: LabeledLength): Dimension[] {
   return [
     createDimension('bottom', length.label, [0, 0], [length.value, 0]),
     createDimension('left', width.label, [0, 0], [0, width.value]),
   ];
 }
 
-export function createRectanglePlan(length: LabelledLength, width: LabelledLength): ScaleDrawing {
+export function createRectanglePlan(length: LabeledLength, width: LabeledLength): ScaleDrawing {
   return createFloorPlan(createRectangle(length.value, width.value), createSideDimensions(length, width));
 }
 
-export function createTrianglePlan(length: LabelledLength, width: LabelledLength): ScaleDrawing {
+export function createTrianglePlan(length: LabeledLength, width: LabeledLength): ScaleDrawing {
   return createFloorPlan(
     createPoints([0, 0], [length.value, 0], [0, width.value]),
     createSideDimensions(length, width),
@@ -38,10 +38,10 @@ export function createTrianglePlan(length: LabelledLength, width: LabelledLength
 
 /** The cutout is the top right corner. */
 export function createLShapePlan(
-  length: LabelledLength,
-  width: LabelledLength,
-  cutoutLength: LabelledLength,
-  cutoutWidth: LabelledLength,
+  length: LabeledLength,
+  width: LabeledLength,
+  cutoutLength: LabeledLength,
+  cutoutWidth: LabeledLength,
 ): ScaleDrawing {
   const [right, top] = [length.value, width.value];
   const [innerX, innerY] = [right - cutoutLength.value, top - cutoutWidth.value];
@@ -55,7 +55,7 @@ export function createLShapePlan(
   );
 }
 
-export function createCirclePlan(diameter: LabelledLength): ScaleDrawing {
+export function createCirclePlan(diameter: LabeledLength): ScaleDrawing {
   const radius = diameter.value / 2;
   return createFloorPlan(createArc([radius, radius], [radius, radius]), [
     createDimension('bottom', diameter.label, [0, 0], [diameter.value, 0]),

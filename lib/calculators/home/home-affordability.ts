@@ -3,9 +3,10 @@ import { createMessage } from '@/lib/text/display-text';
 import { createMoneyOutput, createPercentOutput, createVerdictOutput } from '@/lib/text/outputs';
 import type { Donut } from '../charts';
 import { createFieldError, createNote, defineCalculator } from '../define-calculator';
-import { calculateAnnuityPayment, getNominalMonthlyRate, MONTHS_PER_YEAR } from '../formulas/amortization';
+import { calculateAnnuityPayment, getNominalMonthlyRate } from '../formulas/amortization';
 import { createMoneyItem } from '../formulas/money-charts';
 import { calculateShare, calculateSharePercent } from '../formulas/shares';
+import { MONTHS_PER_YEAR } from '../formulas/time-units';
 import { defineModeInput, defineMoneyInput, defineOptionalInput, definePercentInput } from '../inputs';
 import { HOME_LOAN_INPUTS } from './home-loan-inputs';
 

@@ -5,7 +5,7 @@ import { convertQuantity } from '@/lib/units/convert';
 import type { UnitId } from '@/lib/units/unit-table';
 import { defineQuantityInput } from '../inputs';
 import type { QuantityInput } from '../inputs/input';
-import type { LabelledLength } from './drawing-geometry';
+import type { LabeledLength } from './drawing-geometry';
 
 export const PI = Decimal.acos(-1);
 
@@ -37,6 +37,10 @@ export function convertCentimetersToMeters(centimeters: Decimal): Decimal {
   return convertQuantity(centimeters, 'centimeter', 'meter');
 }
 
+export function calculateCircleArea(diameter: Decimal): Decimal {
+  return PI.times(diameter.pow(2)).dividedBy(4);
+}
+
 /** Returns how many whole pieces of `size` cover `amount`; a conversion's rounding error adds none. */
 export function countPieces(amount: Decimal, size: DecimalValue): Decimal {
   return removeRoundingError(amount.dividedBy(size)).ceil();
@@ -52,7 +56,7 @@ export function createAreaOutput(squareMeters: DecimalValue, enteredUnit: UnitId
   return createQuantityOutput(squareMeters, { unit: 'square-meter', displayUnit, maxFractionDigits: 2 });
 }
 
-export function createLabelledLength(meters: Decimal, enteredUnit: UnitId): LabelledLength {
+export function createLabeledLength(meters: Decimal, enteredUnit: UnitId): LabeledLength {
   return {
     value: meters.toNumber(),
     label: createQuantityOutput(meters, { unit: 'meter', displayUnit: enteredUnit, significantDigits: 4 }),

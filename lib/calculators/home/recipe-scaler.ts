@@ -19,7 +19,7 @@ import {
   defineRowsInput,
 } from '../inputs';
 import type { ModeValue } from '../inputs/choice-input';
-import { PI } from './measurements';
+import { calculateCircleArea } from './measurements';
 import { findKitchenFraction, RECIPE_AMOUNT_INPUT, roundRecipeAmount } from './recipe-amount';
 
 const WEIGHT_UNITS = ['gram', 'kilogram', 'ounce', 'pound'] as const;
@@ -44,7 +44,7 @@ const SCALE_INPUTS = {
 };
 
 function calculatePanArea(shape: 'round' | 'square', width: Decimal): Decimal {
-  return shape === 'round' ? PI.times(width.pow(2)).dividedBy(4) : width.pow(2);
+  return shape === 'round' ? calculateCircleArea(width) : width.pow(2);
 }
 
 function calculateScaleFactor(mode: ModeValue<typeof SCALE_INPUTS>): Decimal {

@@ -8,8 +8,9 @@ import type { ModeValue } from '../inputs/choice-input';
 import type { ScaleDrawing } from './diagrams';
 import { createCirclePlan, createLShapePlan, createRectanglePlan, createTrianglePlan } from './floor-plans';
 import {
+  calculateCircleArea,
   createAreaOutput,
-  createLabelledLength,
+  createLabeledLength,
   createLengthOutput,
   defineLengthInput,
   isUsUnit,
@@ -36,7 +37,7 @@ type Shape = ModeValue<typeof SHAPE_INPUTS>;
 
 function measureShape(shape: Shape): { area: Decimal; perimeter: Decimal } {
   if (shape.id === 'circle') {
-    return { area: PI.times(shape.diameter.pow(2)).dividedBy(4), perimeter: PI.times(shape.diameter) };
+    return { area: calculateCircleArea(shape.diameter), perimeter: PI.times(shape.diameter) };
   }
   const { length, width } = shape;
   if (shape.id === 'rightTriangle') {
@@ -50,13 +51,13 @@ function measureShape(shape: Shape): { area: Decimal; perimeter: Decimal } {
 
 function drawShape(shape: Shape, getUnit: ComputeContext['getUnit']): ScaleDrawing {
   if (shape.id === 'circle')
-    return createCirclePlan(createLabelledLength(shape.diameter, getUnit('diameter')));
-  const length = createLabelledLength(shape.length, getUnit('length'));
-  const width = createLabelledLength(shape.width, getUnit('width'));
+    return createCirclePlan(createLabeledLength(shape.diameter, getUnit('diameter')));
+  const length = createLabeledLength(shape.length, getUnit('length'));
+  const width = createLabeledLength(shape.width, getUnit('width'));
   if (shape.id === 'rectangle') return createRectanglePlan(length, width);
   if (shape.id === 'rightTriangle') return createTrianglePlan(length, width);
-  const cutoutLength = createLabelledLength(shape.cutoutLength, getUnit('cutoutLength'));
-  const cutoutWidth = createLabelledLength(shape.cutoutWidth, getUnit('cutoutWidth'));
+  const cutoutLength = createLabeledLength(shape.cutoutLength, getUnit('cutoutLength'));
+  const cutoutWidth = createLabeledLength(shape.cutoutWidth, getUnit('cutoutWidth'));
   return createLShapePlan(length, width, cutoutLength, cutoutWidth);
 }
 

@@ -5,13 +5,13 @@ import type { UnitId } from '@/lib/units/unit-table';
 import type { LineSegment, ScaleDrawing } from './diagrams';
 import { createPoints, createRectangle } from './drawing-geometry';
 import { createSideDimensions } from './floor-plans';
-import { countPieces, createLabelledLength } from './measurements';
+import { countPieces, createLabeledLength } from './measurements';
 
 const MAX_DRAWN_PIECE_COUNT = 2000;
 const CORNER_PIECES_PER_SIDE = 12;
 
 /** The tiles along one side of the surface. Lengths are in meters, and `pitch` is a tile plus a joint. */
-export type TileRun = {
+type TileRun = {
   length: Decimal;
   unit: UnitId;
   pitch: Decimal;
@@ -57,7 +57,7 @@ export function createTileDrawing(allColumns: TileRun, allRows: TileRun): ScaleD
   const wholeCount = allColumns.wholeCount * allRows.wholeCount;
   const isCropped = pieceCount > MAX_DRAWN_PIECE_COUNT;
   const [columns, rows] = [allColumns, allRows].map((run) => (isCropped ? cropRun(run) : run));
-  const [length, width] = [columns, rows].map((run) => createLabelledLength(run.length, run.unit));
+  const [length, width] = [columns, rows].map((run) => createLabeledLength(run.length, run.unit));
   const [right, top] = [length.value, width.value];
   const [wholeRight, wholeTop] = [columns, rows].map(getWholeTileLength);
   const cutRegion = createPoints(

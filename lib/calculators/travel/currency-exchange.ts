@@ -16,6 +16,7 @@ import {
   defineCalculator,
   type Note,
 } from '../define-calculator';
+import { calculateShare, calculateSharePercent } from '../formulas/shares';
 import {
   defineModeInput,
   defineNumberInput,
@@ -75,7 +76,7 @@ type Quote = ParsedValues<typeof INPUTS>['quoteType'];
 
 /** A charge lowers what you receive in cash and raises what a card bills. */
 function applyCharge(amount: Decimal, chargePercent: Decimal, isCash: boolean): Decimal {
-  const charge = amount.times(chargePercent).dividedBy(100);
+  const charge = calculateShare(amount, chargePercent);
   return isCash ? amount.minus(charge) : amount.plus(charge);
 }
 
@@ -114,7 +115,7 @@ export const currencyExchange = defineCalculator({
       convertAtQuote(exchangedAmount, quoteType, referenceRate, isCash).plus(isCash ? 0 : fixedFee),
     );
     const cost = isCash ? reference.minus(final) : final.minus(reference);
-    const costPercent = cost.times(100).dividedBy(reference);
+    const costPercent = calculateSharePercent(cost, reference);
     const createAmount = (value: Decimal): MoneyOutput =>
       createMoneyOutput(value, { currencyCode: toCurrency });
     const createPercent = (value: Decimal) =>

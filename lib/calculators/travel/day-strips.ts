@@ -7,12 +7,13 @@ import {
 } from '@/lib/dates/time-zones';
 import { createMessage } from '@/lib/text/display-text';
 import { createTextOutput, createTimeOutput } from '@/lib/text/outputs';
+import { MINUTES_PER_HOUR } from '../formulas/time-units';
 import type { DayPeriod, DayStrips, HourCell } from './diagrams';
 import { describeZone } from './local-time-inputs';
 
 const WAKING_HOURS = { start: 6, end: 22 };
 const WORKING_HOURS = { start: 9, end: 17 };
-const MINUTES_PER_LABEL = 360;
+const MINUTES_PER_LABEL = 6 * MINUTES_PER_HOUR;
 
 function classifyHour(hour: number): DayPeriod {
   if (hour >= WORKING_HOURS.start && hour < WORKING_HOURS.end) return 'working';
@@ -25,11 +26,14 @@ function listHourCells(zoneId: string, startEpochMinutes: number): HourCell[] {
   let elapsedMinutes = 0;
   while (elapsedMinutes < MINUTES_PER_DAY) {
     const { minuteOfDay } = getZonedLocalTime(getZonedInstant(zoneId, startEpochMinutes + elapsedMinutes));
-    const endMinutes = Math.min(elapsedMinutes + 60 - (minuteOfDay % 60), MINUTES_PER_DAY);
+    const endMinutes = Math.min(
+      elapsedMinutes + MINUTES_PER_HOUR - (minuteOfDay % MINUTES_PER_HOUR),
+      MINUTES_PER_DAY,
+    );
     cells.push({
       start: elapsedMinutes / MINUTES_PER_DAY,
       end: endMinutes / MINUTES_PER_DAY,
-      period: classifyHour(Math.floor(minuteOfDay / 60)),
+      period: classifyHour(Math.floor(minuteOfDay / MINUTES_PER_HOUR)),
       label: minuteOfDay % MINUTES_PER_LABEL === 0 ? createTimeOutput(minuteOfDay) : undefined,
     });
     elapsedMinutes = endMinutes;
@@ -48,8 +52,8 @@ export function createDayStrips(chosenInstant: ZonedInstant, zoneIds: string[]):
       {
         period: 'working',
         label: createMessage('labels.workingHours', {
-          start: createTimeOutput(WORKING_HOURS.start * 60),
-          end: createTimeOutput(WORKING_HOURS.end * 60),
+          start: createTimeOutput(WORKING_HOURS.start * MINUTES_PER_HOUR),
+          end: createTimeOutput(WORKING_HOURS.end * MINUTES_PER_HOUR),
         }),
       },
     ],

@@ -3,6 +3,8 @@ import { getZonedInstant, getZonedLocalTime } from '@/lib/dates/time-zones';
 import { createMessage, type TimeOutput } from '@/lib/text/display-text';
 import { createDateOutput, createDurationOutput, createTimeOutput } from '@/lib/text/outputs';
 import { createFieldError, defineCalculator } from '../define-calculator';
+import { createMinutesOutput } from '../formulas/minute-outputs';
+import { MINUTES_PER_HOUR, SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../formulas/time-units';
 import { defineDurationInput, defineOptionalInput, defineTimeInput } from '../inputs';
 import type { RouteEnd } from './diagrams';
 import {
@@ -13,10 +15,9 @@ import {
   resolveTime,
   type ResolvedTime,
 } from './local-time-inputs';
-import { createMinutesOutput } from './minute-outputs';
 
-const MAX_TOTAL_MINUTES = 96 * 60;
-const MAX_LAYOVER_SECONDS = 48 * 3600;
+const MAX_TOTAL_MINUTES = 96 * MINUTES_PER_HOUR;
+const MAX_LAYOVER_SECONDS = 48 * SECONDS_PER_HOUR;
 
 function createTimeInZone({ instant }: ResolvedTime, zoneId: string): TimeOutput {
   return createTimeOutput(getZonedLocalTime(getZonedInstant(zoneId, instant.epochMinutes)).minuteOfDay);
@@ -85,11 +86,11 @@ export const flightDuration = defineCalculator({
     if (totalMinutes <= 0 || totalMinutes > MAX_TOTAL_MINUTES)
       return createFieldError('arrivalDate', 'checkArrivalDate');
     const totalDuration = createMinutesOutput(totalMinutes);
-    const flyingSeconds = totalMinutes * 60 - layoverTime;
+    const flyingSeconds = totalMinutes * SECONDS_PER_MINUTE - layoverTime;
     if (flyingSeconds <= 0) return createFieldError('layoverTime', 'layoverTooLong', { totalDuration });
 
     const clockChangeMinutes = arrival.instant.offsetMinutes - departure.instant.offsetMinutes;
-    const watchKey = clockChangeMinutes > 0 ? 'summaries.watchForward' : 'summaries.watchBack';
+    const clockChangeKey = clockChangeMinutes > 0 ? 'summaries.watchForward' : 'summaries.watchBack';
     return {
       primaryKey: 'totalDuration',
       outputs: {
@@ -101,7 +102,7 @@ export const flightDuration = defineCalculator({
       summary:
         clockChangeMinutes === 0
           ? createMessage('summaries.sameClock')
-          : createMessage(watchKey, { change: createMinutesOutput(Math.abs(clockChangeMinutes)) }),
+          : createMessage(clockChangeKey, { change: createMinutesOutput(Math.abs(clockChangeMinutes)) }),
       detailKeys: layoverTime > 0 ? ['flyingDuration'] : [],
       notes: [departure, arrival].flatMap((end) => end.repeatedTimeNote ?? []),
       cardDetail: createMessage('labels.route', {

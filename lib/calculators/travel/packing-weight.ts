@@ -11,6 +11,7 @@ import {
 import type { ProgressBar } from '../charts';
 import { createNote, defineCalculator } from '../define-calculator';
 import type { FormValues } from '../form-values';
+import { calculateSharePercent } from '../formulas/shares';
 import {
   defineIntegerInput,
   defineLabelInput,
@@ -151,7 +152,7 @@ export const packingWeight = defineCalculator({
         displayUnit: getUnit('weightLimit'),
         maxFractionDigits,
       });
-    const usedPercent = createPercentOutput(total.times(100).dividedBy(limit), 1);
+    const usedPercent = createPercentOutput(calculateSharePercent(total, limit), 1);
     const summary = createMessage(statusId === 'overLimit' ? 'summaries.over' : 'summaries.toSpare', {
       weight: createWeightOutput(remaining.abs()),
     });

@@ -8,6 +8,7 @@ import {
   createVerdictOutput,
 } from '@/lib/text/outputs';
 import { defineCalculator } from '../define-calculator';
+import { createMinutesOutput } from '../formulas/minute-outputs';
 import { defineTimeInput } from '../inputs';
 import { createDayStrips } from './day-strips';
 import {
@@ -17,7 +18,6 @@ import {
   describeZone,
   resolveTime,
 } from './local-time-inputs';
-import { createMinutesOutput } from './minute-outputs';
 
 export const timeZone = defineCalculator({
   inputs: {

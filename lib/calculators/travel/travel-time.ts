@@ -5,6 +5,7 @@ import { createDurationOutput, createIntegerOutput, createTimeOutput } from '@/l
 import { convertQuantity } from '@/lib/units/convert';
 import type { Timeline } from '../charts';
 import { createNote, defineCalculator } from '../define-calculator';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../formulas/time-units';
 import {
   defineDurationInput,
   defineIntegerInput,
@@ -13,7 +14,7 @@ import {
   defineTimeInput,
 } from '../inputs';
 
-const LONG_DRIVE_SECONDS = 9 * 3600;
+const LONG_DRIVE_SECONDS = 9 * SECONDS_PER_HOUR;
 /** More breaks than this would be thinner than a pixel, so they are drawn as one span. */
 const MAX_DRAWN_BREAK_COUNT = 24;
 
@@ -26,7 +27,9 @@ type Journey = {
 };
 
 function createTimeSpanOutput(seconds: number): DurationOutput {
-  return createDurationOutput(seconds, { format: seconds < 60 ? 'largestUnits' : 'hoursMinutes' });
+  return createDurationOutput(seconds, {
+    format: seconds < SECONDS_PER_MINUTE ? 'largestUnits' : 'hoursMinutes',
+  });
 }
 
 function listSpans({
@@ -75,7 +78,11 @@ export const travelTime = defineCalculator({
       usExample: 60,
     }),
     breakMinutes: defineIntegerInput({ min: 0, max: 720, example: 15, unit: 'minute' }),
-    breakInterval: defineDurationInput({ minSeconds: 15 * 60, maxSeconds: 24 * 3600, example: '2:00:00' }),
+    breakInterval: defineDurationInput({
+      minSeconds: 15 * SECONDS_PER_MINUTE,
+      maxSeconds: 24 * SECONDS_PER_HOUR,
+      example: '2:00:00',
+    }),
     departureTime: defineOptionalInput(defineTimeInput()),
   },
   compute({ distance, averageSpeed, breakMinutes, breakInterval, departureTime }) {
@@ -85,10 +92,10 @@ export const travelTime = defineCalculator({
       .round()
       .toNumber();
     const breakCount = breakMinutes === 0 ? 0 : Math.max(0, Math.ceil(movingSeconds / breakInterval) - 1);
-    const breakSeconds = breakMinutes * 60;
+    const breakSeconds = breakMinutes * SECONDS_PER_MINUTE;
     const totalSeconds = movingSeconds + breakCount * breakSeconds;
     const arrivalMinutes =
-      departureTime === undefined ? undefined : departureTime + Math.round(totalSeconds / 60);
+      departureTime === undefined ? undefined : departureTime + Math.round(totalSeconds / SECONDS_PER_MINUTE);
     const dayOffset = Math.floor((arrivalMinutes ?? 0) / MINUTES_PER_DAY);
     const totalTime = createTimeSpanOutput(totalSeconds);
     const arrivalTime = arrivalMinutes === undefined ? undefined : createTimeOutput(arrivalMinutes);

@@ -3,6 +3,7 @@ import { createMessage, type Message } from '@/lib/text/display-text';
 import { createMoneyOutput } from '@/lib/text/outputs';
 import { createNote, defineCalculator } from '../define-calculator';
 import { createCostDonuts } from '../formulas/cost-donut';
+import { calculateShare, removePercentIncrease } from '../formulas/shares';
 import { defineIntegerInput, defineMoneyInput, defineOptionalInput, definePercentInput } from '../inputs';
 
 const COST_RANGE = { min: 0, max: 1e9 };
@@ -32,13 +33,12 @@ export const tripBudget = defineCalculator({
     const spending = prices.dailySpendingPerPerson.times(personDayCount);
     const fixedCosts = sumDecimals([transport, lodging, otherCosts]);
     const subtotal = fixedCosts.plus(spending);
-    const contingency = roundToCents(subtotal.times(contingencyPercent).dividedBy(100));
+    const contingency = roundToCents(calculateShare(subtotal, contingencyPercent));
     const total = subtotal.plus(contingency);
 
     const remainingBudget = availableBudget?.minus(total);
-    const spendableAmount = availableBudget
-      ?.dividedBy(contingencyPercent.dividedBy(100).plus(1))
-      .minus(fixedCosts);
+    const spendableAmount =
+      availableBudget && removePercentIncrease(availableBudget, contingencyPercent).minus(fixedCosts);
     const affordableSpending =
       spendableAmount &&
       Decimal.max(spendableAmount, 0).dividedBy(personDayCount).toDecimalPlaces(2, Decimal.ROUND_DOWN);

@@ -1,9 +1,10 @@
-import { Decimal, removeRoundingError, roundToCents } from '@/lib/numbers/decimal';
+import { Decimal, roundToCents } from '@/lib/numbers/decimal';
 import { createMessage } from '@/lib/text/display-text';
 import { createMoneyOutput, createNumberOutput, createPercentOutput } from '@/lib/text/outputs';
 import type { LineChart } from '../charts';
 import { createFieldError, defineCalculator } from '../define-calculator';
-import { MONEY_AXIS } from '../formulas/money-charts';
+import { MONEY_AXIS, YEAR_AXIS } from '../formulas/money-charts';
+import { calculateSharePercent } from '../formulas/shares';
 import {
   defineIntegerInput,
   defineModeInput,
@@ -80,7 +81,7 @@ function createValueChart(getValue: ValueCurve, yearsOwned: Decimal, remainingVa
   return {
     type: 'lineChart',
     title: createMessage('labels.valueOverTime'),
-    xAxis: { label: createMessage('labels.years') },
+    xAxis: YEAR_AXIS,
     yAxis: { ...MONEY_AXIS, domain: [0, yearlyPoints[0].y] },
     series: [{ color: 'accent', style: 'area', points }],
     markers: [{ ...chosenPoint, color: 'accent', label: createMoneyOutput(remainingValue) }],
@@ -98,7 +99,7 @@ export const depreciation = defineCalculator({
     const remainingValue = roundToCents(getValue(yearsOwned));
     const nextYearValue = roundToCents(getValue(yearsOwned.plus(1)));
     const totalDepreciation = purchasePrice.minus(remainingValue);
-    const retainedPercent = removeRoundingError(remainingValue.times(100).dividedBy(purchasePrice));
+    const retainedPercent = calculateSharePercent(remainingValue, purchasePrice);
     const parameters = {
       count: yearsOwned.toDecimalPlaces(2).toNumber(),
       years: createNumberOutput(yearsOwned, { maxFractionDigits: 2 }),

@@ -9,12 +9,14 @@ import {
 } from '@/lib/text/outputs';
 import { convertQuantity } from '@/lib/units/convert';
 import { createFieldError, createNote, defineCalculator } from '../define-calculator';
+import { ELECTRICITY_PRICE_INPUT } from '../formulas/fuel';
+import { calculateShare } from '../formulas/shares';
 import { defineOptionalInput, definePercentInput, defineQuantityInput } from '../inputs';
-import { defineEnergyConsumptionInput, ELECTRICITY_PRICE_INPUT } from './shared-inputs';
+import { defineEnergyConsumptionInput } from './shared-inputs';
 
-const SLOWDOWN_PERCENT = 80;
-/** Above SLOWDOWN_PERCENT, a battery takes at most this share of its capacity an hour. */
-const SLOW_CAPACITY_SHARE = 0.5;
+const TAPER_START_PERCENT = 80;
+/** Above TAPER_START_PERCENT, a battery takes at most this share of its capacity an hour. */
+const TAPER_C_RATE = 0.5;
 const MAX_HOME_KILOWATTS = 22;
 const POWER_OPTIONS = { units: ['kilowatt', 'watt'], min: 0.05, max: 1000 } as const;
 const COMMON_CHARGER_KILOWATTS = ['2.3', '7.4', '11', '22', '50', '150'];
@@ -22,16 +24,16 @@ const COMMON_CHARGER_KILOWATTS = ['2.3', '7.4', '11', '22', '50', '150'];
 type Charge = { capacity: Decimal; startPercent: Decimal; targetPercent: Decimal };
 
 function calculateEnergy({ capacity, startPercent, targetPercent }: Charge): Decimal {
-  return capacity.times(Decimal.max(targetPercent.minus(startPercent), 0)).dividedBy(100);
+  return calculateShare(capacity, Decimal.max(targetPercent.minus(startPercent), 0));
 }
 
 function calculateChargingSeconds(charge: Charge, batteryKilowatts: Decimal): Decimal {
   const fastEnergy = calculateEnergy({
     ...charge,
-    targetPercent: Decimal.min(charge.targetPercent, SLOWDOWN_PERCENT),
+    targetPercent: Decimal.min(charge.targetPercent, TAPER_START_PERCENT),
   });
   const slowEnergy = calculateEnergy(charge).minus(fastEnergy);
-  const slowKilowatts = Decimal.min(batteryKilowatts, charge.capacity.times(SLOW_CAPACITY_SHARE));
+  const slowKilowatts = Decimal.min(batteryKilowatts, charge.capacity.times(TAPER_C_RATE));
   const hours = fastEnergy.dividedBy(batteryKilowatts).plus(slowEnergy.dividedBy(slowKilowatts));
   return removeRoundingError(convertQuantity(hours, 'hour', 'second')).round();
 }

@@ -3,6 +3,7 @@ import { createMessage } from '@/lib/text/display-text';
 import { createMoneyOutput, createPercentOutput } from '@/lib/text/outputs';
 import { createFieldError, defineCalculator } from '../define-calculator';
 import { createCostDonuts } from '../formulas/cost-donut';
+import { calculateShare } from '../formulas/shares';
 import {
   defineIntegerInput,
   defineModeInput,
@@ -40,7 +41,7 @@ export const leasePayment = defineCalculator({
     capitalizedFees = ZERO,
     salesTaxPercent = ZERO,
   }) {
-    const residual = roundToCents(listPrice.times(residualPercent).dividedBy(100));
+    const residual = roundToCents(calculateShare(listPrice, residualPercent));
     const residualValue = createMoneyOutput(residual);
     const capitalizedCost = removeRoundingError(vehiclePrice.plus(capitalizedFees).minus(downPayment));
     if (capitalizedCost.lessThan(residual)) {
@@ -57,7 +58,7 @@ export const leasePayment = defineCalculator({
     const financeCharge = roundToCents(
       capitalizedCost.plus(residual).times(ratePercent).dividedBy(RATE_PERCENT_PER_MONEY_FACTOR),
     );
-    const tax = roundToCents(depreciation.plus(financeCharge).times(salesTaxPercent).dividedBy(100));
+    const tax = roundToCents(calculateShare(depreciation.plus(financeCharge), salesTaxPercent));
     const payment = sumDecimals([depreciation, financeCharge, tax]);
     const totalLeaseCost = createMoneyOutput(payment.times(termMonths).plus(downPayment));
 

@@ -4,7 +4,13 @@ import { createMoneyOutput, createNumberOutput } from '@/lib/text/outputs';
 import { convertQuantity } from '@/lib/units/convert';
 import { createFieldError, defineCalculator } from '../define-calculator';
 import { createCostDonuts } from '../formulas/cost-donut';
-import { calculateConsumedAmount, calculateFuelCost, defineFuelConsumptionInput } from '../formulas/fuel';
+import {
+  calculateConsumedAmount,
+  calculateFuelCost,
+  defineFuelConsumptionInput,
+  ELECTRICITY_PRICE_INPUT,
+} from '../formulas/fuel';
+import { MONTHS_PER_YEAR } from '../formulas/time-units';
 import {
   defineChoiceInput,
   defineModeInput,
@@ -14,9 +20,7 @@ import {
   defineQuantityInput,
 } from '../inputs';
 import type { ParsedValues } from '../inputs/input';
-import { defineEnergyConsumptionInput, ELECTRICITY_PRICE_INPUT } from './shared-inputs';
-
-const MONTHS_PER_YEAR = 12;
+import { defineEnergyConsumptionInput } from './shared-inputs';
 
 const INPUTS = {
   purchasePrice: defineMoneyInput({ min: 0, max: 1e10, example: 30000, isHalfWidth: true }),

@@ -1,6 +1,7 @@
 import { Decimal } from '@/lib/numbers/decimal';
 import { normalizeCharacters } from '@/lib/numbers/normalize-characters';
 import { convertQuantity } from '@/lib/units/convert';
+import { calculateShare } from '../formulas/shares';
 import { acceptValue, rejectValue, type ParseResult } from '../inputs';
 
 /** Lengths are in millimeters. `designation` is the size without its load and speed rating. */
@@ -31,7 +32,7 @@ function parseMetricSize(match: RegExpExecArray): ParseResult<TyreSize> {
   if (!isInRange(width, WIDTH_MILLIMETERS)) return rejectValue('widthRange', WIDTH_MILLIMETERS);
   if (!isInRange(aspectPercent, ASPECT_PERCENT)) return rejectValue('aspectRange', ASPECT_PERCENT);
   const rimDiameter = convertInches(rimInches);
-  const diameter = rimDiameter.plus(width.times(aspectPercent).dividedBy(100).times(2));
+  const diameter = rimDiameter.plus(calculateShare(width, aspectPercent).times(2));
   return acceptValue({ designation: match[0], width, diameter, rimDiameter });
 }
 

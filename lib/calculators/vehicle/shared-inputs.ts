@@ -1,5 +1,5 @@
 import type { Decimal } from '@/lib/numbers/decimal';
-import { defineMoneyInput, defineQuantityInput } from '../inputs';
+import { defineQuantityInput } from '../inputs';
 import type { QuantityInput } from '../inputs/input';
 
 export const SPEED_INPUT = defineQuantityInput({
@@ -10,8 +10,6 @@ export const SPEED_INPUT = defineQuantityInput({
   usUnit: 'mile-per-hour',
   usExample: 60,
 });
-
-export const ELECTRICITY_PRICE_INPUT = defineMoneyInput({ min: 0, max: 100_000, example: 0.25 });
 
 /** `example` and the parsed value are in kWh/100 km; `usExample` is in mi/kWh. */
 export function defineEnergyConsumptionInput(

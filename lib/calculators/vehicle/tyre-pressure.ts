@@ -10,6 +10,7 @@ import { convertQuantity } from '@/lib/units/convert';
 import type { UnitId } from '@/lib/units/unit-table';
 import type { Gauge, Table } from '../charts';
 import { createFieldError, defineCalculator } from '../define-calculator';
+import { calculateChangePercent } from '../formulas/shares';
 import { defineOptionalInput, defineQuantityInput } from '../inputs';
 
 const PSI = 'pound-force-per-square-inch';
@@ -116,9 +117,7 @@ export const tyrePressure = defineCalculator({
       ...createReading(bars, 'bar', isSigned),
       display: createReading(bars, displayUnit, isSigned),
     });
-    const deviation =
-      recommendedPressure &&
-      removeRoundingError(corrected.dividedBy(recommendedPressure).minus(1).times(100));
+    const deviation = recommendedPressure && calculateChangePercent(corrected, recommendedPressure);
     const inflationStatus = deviation && createVerdictOutput(BANDS[findBandIndex(deviation)].id);
     const pressure = createPressureOutput(corrected);
     const temperature = createQuantityOutput(targetTemperature, {

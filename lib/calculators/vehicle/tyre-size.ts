@@ -16,6 +16,7 @@ import { convertQuantity } from '@/lib/units/convert';
 import type { UnitId } from '@/lib/units/unit-table';
 import type { Table } from '../charts';
 import { createNote, defineCalculator } from '../define-calculator';
+import { calculateChangePercent } from '../formulas/shares';
 import { defineTextInput } from '../inputs';
 import type { TyreDrawing } from './diagrams';
 import { parseTyreSize, type TyreSize } from './parse-tyre-size';
@@ -60,7 +61,7 @@ function createDimensionTable(sizes: TyreSize[], lengthUnit: UnitId, distanceUni
   };
 }
 
-function describeDirection(changePercent: Decimal): 'same' | 'smaller' | 'larger' {
+function classifyDirection(changePercent: Decimal): 'same' | 'smaller' | 'larger' {
   if (changePercent.isZero()) return 'same';
   return changePercent.isNegative() ? 'smaller' : 'larger';
 }
@@ -75,8 +76,8 @@ export const tyreSize = defineCalculator({
     const lengthUnit = measurementSystem === 'us' ? 'inch' : 'millimeter';
     const speedUnit = getUnit('indicatedSpeed');
     const ratio = newSize.diameter.dividedBy(currentSize.diameter);
-    const changePercent = removeRoundingError(ratio.minus(1).times(100));
-    const direction = describeDirection(changePercent);
+    const changePercent = calculateChangePercent(newSize.diameter, currentSize.diameter);
+    const direction = classifyDirection(changePercent);
     const statusId = changePercent.abs().lte(TOLERANCE_PERCENT) ? 'withinTolerance' : 'outsideTolerance';
     const toleranceStatus = createVerdictOutput(statusId);
     const heightChange = newSize.diameter.minus(currentSize.diameter).dividedBy(2);

@@ -6,11 +6,12 @@ import { isEmptyField } from '../form-values';
 import {
   buildSchedule,
   calculateAnnuityPayment,
-  convertToCents,
+  createFixedPaymentRule,
   createScheduleTable,
   getNominalMonthlyRate,
 } from '../formulas/amortization';
 import { createCostDonuts } from '../formulas/cost-donut';
+import { calculateShare } from '../formulas/shares';
 import {
   defineIntegerInput,
   defineMoneyInput,
@@ -49,7 +50,7 @@ export const vehicleLoan = defineCalculator({
     balloonPayment = ZERO,
   }) {
     const taxedAmount = taxFullPrice ? vehiclePrice : Decimal.max(0, vehiclePrice.minus(tradeInValue));
-    const salesTax = roundToCents(taxedAmount.times(salesTaxPercent).dividedBy(100));
+    const salesTax = roundToCents(calculateShare(taxedAmount, salesTaxPercent));
     const taxAndFees = salesTax.plus(financedFees);
     const tradeInShortfall = tradeInDebt.minus(tradeInValue);
     const principal = removeRoundingError(
@@ -67,12 +68,11 @@ export const vehicleLoan = defineCalculator({
     );
     if (payment.isZero()) return createFieldError('termMonths', 'paymentBelowOneCent');
 
-    const paymentCents = convertToCents(payment);
     const schedule = buildSchedule({
       principal,
       monthlyRate,
       maxMonthCount: termMonths,
-      getPaymentCents: () => paymentCents,
+      getPaymentCents: createFixedPaymentRule(payment),
     });
     const count = schedule.installments.length;
     const totalInterest = createMoneyOutput(schedule.totalInterest);
