@@ -71,4 +71,9 @@ describe('battery-life', () => {
     const visuals = evaluateValid('battery-life', INPUTS).getVisuals();
     expect(visuals[0].bars.map((bar) => bar.value)).toEqual([127500, 63750, 31875]);
   });
+
+  it('reads a sleep current of 0 as an empty one', () => {
+    const inputs = { ...INPUTS, sleepCurrent: { value: '0', unit: 'microampere' } };
+    expect(evaluateOutputs('battery-life', inputs).runtime).toBe('63750');
+  });
 });

@@ -9,7 +9,7 @@ import { createPrefixedOutput } from './si-prefix';
 
 type Load = { amount: Decimal; unit: 'milliampere' | 'watt' };
 
-const HOURS_PER_YEAR = 365 * 24;
+const HOURS_PER_YEAR = convertQuantity(1, 'year-common', 'hour');
 const LOAD_FACTORS = { halfLoad: 0.5, yourLoad: 1, doubleLoad: 2 };
 
 function createLoadBars(seconds: Decimal, load: Load): ComparisonBars {
@@ -115,7 +115,7 @@ export const batteryLife = defineCalculator({
 
     const sleepCurrent = convertQuantity(mode.sleepCurrent ?? ZERO, 'microampere', 'milliampere');
     if (sleepCurrent.greaterThan(mode.loadCurrent)) return createFieldError('sleepCurrent', 'sleepAboveLoad');
-    if (mode.sleepCurrent && !mode.activeTimePercent)
+    if (sleepCurrent.greaterThan(0) && !mode.activeTimePercent)
       return createFieldError('activeTimePercent', 'activeTimeRequired');
 
     const activeShare = Decimal.div(mode.activeTimePercent ?? 100, 100);

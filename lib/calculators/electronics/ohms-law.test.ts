@@ -40,4 +40,13 @@ describe('ohms-law', () => {
       expect(evaluateValid('ohms-law', { ...INPUTS, knownPair }).primaryKey).toBe(expectedPrimaryKey);
     });
   });
+
+  it('keeps a terminating resistance exact when the current does not terminate', () => {
+    const outputs = evaluateOutputs('ohms-law', {
+      knownPair: 'voltagePower',
+      voltage: { value: '3', unit: 'volt' },
+      power: { value: '32', unit: 'watt' },
+    });
+    expect(outputs.resistance).toBe('0.28125');
+  });
 });
