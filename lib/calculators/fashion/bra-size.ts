@@ -1,10 +1,9 @@
 import { Decimal } from '@/lib/numbers/decimal';
-import { createMessage, type NumberOutput, type TextOutput } from '@/lib/text/display-text';
-import { createQuantityOutput, createTextOutput } from '@/lib/text/outputs';
-import type { UnitId } from '@/lib/units/unit-table';
+import { createMessage, type TextOutput } from '@/lib/text/display-text';
+import { createTextOutput } from '@/lib/text/outputs';
 import { createFieldError, defineCalculator } from '../define-calculator';
 import { defineChoiceInput, defineQuantityInput } from '../inputs';
-import { createSystemRows } from './size-table';
+import { createCentimeterOutput, createSystemRows } from './size-table';
 
 /** `band` is the European band in centimeters, and cup index 0 is AA. */
 type Fit = { band: number; cupIndex: number };
@@ -54,10 +53,6 @@ function createSisterOutput(systemId: SystemId, fit: Fit, bandChange: -1 | 1): T
   const cupIndex = fit.cupIndex - bandChange;
   const doesExist = band >= MIN_BAND && band <= MAX_BAND && cupIndex in SYSTEMS[systemId].cups;
   return doesExist ? createSizeOutput(systemId, { band, cupIndex }) : undefined;
-}
-
-function createGirthOutput(centimeters: Decimal, displayUnit: UnitId): NumberOutput {
-  return createQuantityOutput(centimeters, { unit: 'centimeter', displayUnit, maxFractionDigits: 1 });
 }
 
 const GIRTH_OPTIONS = { units: ['centimeter', 'inch'], usUnit: 'inch' } as const;
@@ -112,8 +107,8 @@ export const braSize = defineCalculator({
       getVisuals: () => [
         {
           type: 'tapePositions',
-          bustText: createGirthOutput(bust, getUnit('bust')),
-          underbustText: createGirthOutput(underbust, getUnit('underbust')),
+          bustText: createCentimeterOutput(bust, getUnit('bust')),
+          underbustText: createCentimeterOutput(underbust, getUnit('underbust')),
         },
         {
           type: 'table',

@@ -5,6 +5,7 @@ import { convertQuantity } from '@/lib/units/convert';
 import type { UnitId } from '@/lib/units/unit-table';
 import { createNote, defineCalculator } from '../define-calculator';
 import { defineChoiceInput, defineQuantityInput } from '../inputs';
+import { createCentimeterOutput } from './size-table';
 import { CIRCLE_FRACTIONS, layOutOnNarrowFabric, layOutOnWideFabric } from './skirt-layout';
 
 const LENGTH_OPTIONS = { units: ['centimeter', 'inch'], usUnit: 'inch', isHalfWidth: true } as const;
@@ -74,11 +75,7 @@ export const circleSkirt = defineCalculator({
           innerRadius: innerRadius.toNumber(),
           outerRadius: outerRadius.toNumber(),
           pieces,
-          fabricWidthText: createQuantityOutput(fabricWidth, {
-            unit: 'centimeter',
-            displayUnit: getUnit('fabricWidth'),
-            maxFractionDigits: 1,
-          }),
+          fabricWidthText: createCentimeterOutput(fabricWidth, getUnit('fabricWidth')),
           fabricLengthText: outputs.fabricLength,
           innerRadiusText: outputs.waistCuttingRadius,
           outerRadiusText: outputs.outerCuttingRadius,

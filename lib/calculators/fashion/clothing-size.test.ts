@@ -65,4 +65,8 @@ describe('clothing-size', () => {
       size: 'unknownOption',
     });
   });
+
+  it('requires a size instead of converting the example', () => {
+    expect(evaluateErrors('clothing-size', { sourceSystem: 'germany' })).toEqual({ size: 'required' });
+  });
 });

@@ -1,6 +1,6 @@
 import type { Decimal } from '@/lib/numbers/decimal';
 import { createMessage, createTextList, type NumberOutput, type TextOutput } from '@/lib/text/display-text';
-import { createQuantityOutput, createTextOutput } from '@/lib/text/outputs';
+import { createTextOutput } from '@/lib/text/outputs';
 import type { UnitId } from '@/lib/units/unit-table';
 import type { Table } from '../charts';
 import { createFieldError, defineCalculator } from '../define-calculator';
@@ -13,21 +13,14 @@ import {
   type ClothingChart,
   type CountryId,
 } from './clothing-charts';
-import { createSystemRows, NEIGHBOR_HEADERS } from './size-table';
+import { createLabelOutput, defineSizeLabelInput } from './size-label';
+import { createCentimeterOutput, createSystemRows, NEIGHBOR_HEADERS } from './size-table';
 
 const CHARTS = { womenTopOrDress: WOMEN_CHART, menJacket: JACKET_CHART, menShirt: SHIRT_CHART };
 
-function createLabelOutput(label: string): TextOutput {
-  return createTextOutput(label, { hasDecimalPoints: true });
-}
-
 function defineGarmentInputs({ girthKey, girths, labels, exampleRowIndex }: ClothingChart) {
   const defineSizeInputs = (countryId: CountryId) => ({
-    size: defineChoiceInput({
-      options: [...new Set(labels[countryId])],
-      example: labels[countryId][exampleRowIndex],
-      getOptionLabel: createLabelOutput,
-    }),
+    size: defineSizeLabelInput(labels[countryId], labels[countryId][exampleRowIndex]),
   });
   const girth = defineQuantityInput({
     labelKey: girthKey,
@@ -68,10 +61,6 @@ function findRowIndexByGirth({ girths, girthTolerance }: ClothingChart, girth: D
   );
 }
 
-function createGirthOutput(centimeters: number, displayUnit: UnitId): NumberOutput {
-  return createQuantityOutput(centimeters, { unit: 'centimeter', displayUnit, maxFractionDigits: 1 });
-}
-
 function createCountryTable(
   chart: ClothingChart,
   rowIndex: number,
@@ -98,7 +87,7 @@ function createCountryTable(
       {
         cells: [
           createMessage(`inputs.${chart.girthKey}`),
-          ...listNeighborCells(chart.girths, (girth) => createGirthOutput(girth, girthUnit)),
+          ...listNeighborCells(chart.girths, (girth) => createCentimeterOutput(girth, girthUnit)),
         ],
       },
     ],
@@ -136,7 +125,7 @@ export const clothingSize = defineCalculator({
       outputs: {
         convertedSize: getSize(targetSystem),
         letterSize,
-        referenceGirth: createGirthOutput(chart.girths[rowIndex], girthUnit),
+        referenceGirth: createCentimeterOutput(chart.girths[rowIndex], girthUnit),
         unitedStatesSize: getSize('unitedStates'),
         unitedKingdomSize: getSize('unitedKingdom'),
         germanySize: getSize('germany'),

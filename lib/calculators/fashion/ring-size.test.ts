@@ -59,4 +59,10 @@ describe('ring-size', () => {
       letterSize: 'unknownOption',
     });
   });
+
+  it('requires a British letter instead of converting the example', () => {
+    expect(evaluateErrors('ring-size', { sourceSystem: 'unitedKingdom' })).toEqual({
+      letterSize: 'required',
+    });
+  });
 });

@@ -16,6 +16,7 @@ import {
   type Ring,
   type RingSystemId,
 } from './ring-scales';
+import { defineSizeLabelInput } from './size-label';
 import { createSystemRows } from './size-table';
 
 function createSizeOutput(systemId: RingSystemId, ring: Ring): OutputValue {
@@ -95,14 +96,7 @@ export const ringSize = defineCalculator({
         circumference: defineMeasurementInputs('circumference', 54),
         europe: defineSizeInputs(54),
         unitedStates: defineSizeInputs(7),
-        unitedKingdom: {
-          letterSize: defineChoiceInput({
-            labelKey: 'size',
-            options: Object.keys(BRITISH_INDEXES_BY_LABEL),
-            example: 'N',
-            getOptionLabel: (label) => createTextOutput(label),
-          }),
-        },
+        unitedKingdom: { letterSize: defineSizeLabelInput(Object.keys(BRITISH_INDEXES_BY_LABEL), 'N') },
         japan: defineSizeInputs(14),
         italy: defineSizeInputs(14),
         brazil: defineSizeInputs(14),

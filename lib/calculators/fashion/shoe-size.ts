@@ -1,12 +1,12 @@
 import { Decimal } from '@/lib/numbers/decimal';
 import { createMessage, createTextList, type NumberOutput } from '@/lib/text/display-text';
-import { createNumberOutput, createQuantityOutput } from '@/lib/text/outputs';
+import { createNumberOutput } from '@/lib/text/outputs';
 import { convertQuantity } from '@/lib/units/convert';
 import type { UnitId } from '@/lib/units/unit-table';
 import type { Table } from '../charts';
 import { createFieldError, defineCalculator, type Calculation } from '../define-calculator';
 import { defineChoiceInput, defineModeInput, defineNumberInput, defineQuantityInput } from '../inputs';
-import { createSystemRows, NEIGHBOR_HEADERS, roundToSizeStep } from './size-table';
+import { createCentimeterOutput, createSystemRows, NEIGHBOR_HEADERS, roundToSizeStep } from './size-table';
 
 /** Relates a foot length in centimeters to an unrounded size (ISO 19407). */
 type Scale = { getSize: (length: Decimal) => Decimal; getLength: (size: Decimal) => Decimal };
@@ -65,10 +65,6 @@ function describeSizeRange(systemId: SystemId): { min: NumberOutput; max: Number
   };
 }
 
-function createLengthOutput(length: Decimal, displayUnit: UnitId): NumberOutput {
-  return createQuantityOutput(length, { unit: 'centimeter', displayUnit, maxFractionDigits: 1 });
-}
-
 function createSystemTable(length: Decimal, targetId: SystemId, lengthUnit: UnitId): Table {
   const lengths = NEIGHBOR_LENGTH_OFFSETS.map((offset) => length.plus(offset));
   return {
@@ -81,7 +77,7 @@ function createSystemTable(length: Decimal, targetId: SystemId, lengthUnit: Unit
       {
         cells: [
           createMessage('inputs.footLength'),
-          ...lengths.map((value) => createLengthOutput(value, lengthUnit)),
+          ...lengths.map((value) => createCentimeterOutput(value, lengthUnit)),
         ],
       },
     ],
@@ -89,7 +85,7 @@ function createSystemTable(length: Decimal, targetId: SystemId, lengthUnit: Unit
 }
 
 function convertFootLength(length: Decimal, targetId: SystemId, lengthUnit: UnitId): Calculation {
-  const referenceFootLength = createLengthOutput(length, lengthUnit);
+  const referenceFootLength = createCentimeterOutput(length, lengthUnit);
   const targetName = createMessage(`options.${targetId}`);
   return {
     primaryKey: 'convertedSize',

@@ -1,5 +1,7 @@
-import { Decimal } from '@/lib/numbers/decimal';
-import { createMessage, type DisplayText } from '@/lib/text/display-text';
+import { Decimal, type DecimalValue } from '@/lib/numbers/decimal';
+import { createMessage, type DisplayText, type NumberOutput } from '@/lib/text/display-text';
+import { createQuantityOutput } from '@/lib/text/outputs';
+import type { UnitId } from '@/lib/units/unit-table';
 import type { TableRow } from '../charts';
 
 /** A tie goes up. The first rounding makes 8.2499…9 from an inexact division count as a tie. */
@@ -23,3 +25,7 @@ export function createSystemRows<SystemId extends string>(
 export const NEIGHBOR_HEADERS = ['labels.system', 'labels.smaller', 'labels.match', 'labels.larger'].map(
   (key) => createMessage(key),
 );
+
+export function createCentimeterOutput(centimeters: DecimalValue, displayUnit: UnitId): NumberOutput {
+  return createQuantityOutput(centimeters, { unit: 'centimeter', displayUnit, maxFractionDigits: 1 });
+}
