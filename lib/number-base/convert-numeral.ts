@@ -1,3 +1,4 @@
+import { calculatePower, getMagnitude } from '@/lib/numbers/big-integer';
 import { DIGIT_CHARACTERS, type Numeral } from './numeral';
 
 export const MAX_FRACTION_DIGIT_COUNT = 100;
@@ -10,27 +11,23 @@ type FractionExpansion = Pick<Numeral, 'fractionDigits' | 'repeatingDigits' | 'i
 /** 36^10 is below 2^53, so parseInt reads this many digits exactly in every base. */
 const MAX_EXACT_DIGIT_COUNT = 10;
 
-function getPower(base: number, exponent: number): bigint {
-  return BigInt(base) ** BigInt(exponent);
-}
-
 /** Splits the digits in halves, which avoids one BigInt multiplication per digit. */
 function parseInteger(digits: string, base: number): bigint {
   if (digits.length <= MAX_EXACT_DIGIT_COUNT) return BigInt(parseInt(digits || '0', base));
   const lowLength = Math.floor(digits.length / 2);
   const highValue = parseInteger(digits.slice(0, -lowLength), base);
-  return highValue * getPower(base, lowLength) + parseInteger(digits.slice(-lowLength), base);
+  return highValue * calculatePower(base, lowLength) + parseInteger(digits.slice(-lowLength), base);
 }
 
 export function getNumeralValue(numeral: Numeral): Ratio {
   const { base, isNegative, integerDigits, fractionDigits, repeatingDigits } = numeral;
   // A block of n repeating digits is worth block ÷ (base^n − 1) of the last place before it.
-  const blockDivisor = repeatingDigits === '' ? 1n : getPower(base, repeatingDigits.length) - 1n;
+  const blockDivisor = repeatingDigits === '' ? 1n : calculatePower(base, repeatingDigits.length) - 1n;
   const magnitude =
     parseInteger(integerDigits + fractionDigits, base) * blockDivisor + parseInteger(repeatingDigits, base);
   return {
     numerator: isNegative ? -magnitude : magnitude,
-    denominator: getPower(base, fractionDigits.length) * blockDivisor,
+    denominator: calculatePower(base, fractionDigits.length) * blockDivisor,
   };
 }
 
@@ -56,11 +53,10 @@ function expandFraction({ numerator, denominator }: Ratio, base: number): Fracti
 }
 
 export function createNumeral({ numerator, denominator }: Ratio, base: number): Numeral {
-  const isNegative = numerator < 0n;
-  const magnitude = isNegative ? -numerator : numerator;
+  const magnitude = getMagnitude(numerator);
   return {
     base,
-    isNegative,
+    isNegative: numerator < 0n,
     integerDigits: (magnitude / denominator).toString(base).toUpperCase(),
     ...expandFraction({ numerator: magnitude % denominator, denominator }, base),
   };

@@ -10,15 +10,16 @@ export function isGroupedBase(base: number): boolean {
   return base in GROUP_SIZES;
 }
 
-/** Returns the integer digits in groups from the right: "101 1111". */
+/** Separates groups of `groupSize` digits with spaces, counted from the right: "101 1111". */
+export function groupDigitsFromRight(digits: string, groupSize: number): string {
+  const firstGroupLength = digits.length % groupSize || groupSize;
+  const otherGroups = digits.slice(firstGroupLength).replace(new RegExp(`.{${groupSize}}`, 'g'), ' $&');
+  return digits.slice(0, firstGroupLength) + otherGroups;
+}
+
 export function groupIntegerDigits({ base, integerDigits }: Numeral): string {
   const groupSize = GROUP_SIZES[base];
-  if (groupSize === undefined) return integerDigits;
-  const firstGroupLength = integerDigits.length % groupSize || groupSize;
-  const otherGroups = integerDigits
-    .slice(firstGroupLength)
-    .replace(new RegExp(`.{${groupSize}}`, 'g'), ' $&');
-  return integerDigits.slice(0, firstGroupLength) + otherGroups;
+  return groupSize === undefined ? integerDigits : groupDigitsFromRight(integerDigits, groupSize);
 }
 
 /** Splits the digits after the radix point from the left; in a grouped base, each chunk is one group. */

@@ -24,8 +24,13 @@ function isDigit(character: string, base: number): boolean {
   return parseInt(character, 36) < base;
 }
 
+/** Spaces and underscores may stand anywhere in a typed literal, such as 1101_0110. */
+export function removeDigitSeparators(typedText: string): string {
+  return normalizeCharacters(typedText).replace(/[ _]/g, '');
+}
+
 function splitPrefix(typedText: string, fromBase: number) {
-  const text = normalizeCharacters(typedText).replace(/[ _]/g, '');
+  const text = removeDigitSeparators(typedText);
   const unsignedText = text.replace(/^[+-]/, '');
   const candidate = unsignedText.slice(0, 2).toLowerCase();
   const prefixBase = isDigit(candidate.charAt(1), fromBase) ? undefined : PREFIX_BASES[candidate];

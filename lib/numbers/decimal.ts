@@ -1,5 +1,6 @@
 import DecimalLibrary from 'decimal.js';
 import Fraction from 'fraction.js';
+import { calculatePower } from './big-integer';
 
 /** The app's decimal type: 40 significant digits, with ties rounded away from zero. */
 export const Decimal = DecimalLibrary.clone({ precision: 40, rounding: DecimalLibrary.ROUND_HALF_UP });
@@ -33,7 +34,7 @@ export function convertFractionToDecimal({ s, n, d }: Fraction): Decimal {
 
 /** Returns the exact value of `digits` × 10^`exponent`; `digits` may have a leading minus. */
 export function createScaledFraction(digits: string, exponent: number): Fraction {
-  const scale = BigInt(`1${'0'.repeat(Math.abs(exponent))}`);
+  const scale = calculatePower(10, Math.abs(exponent));
   return exponent < 0 ? new Fraction(BigInt(digits), scale) : new Fraction(BigInt(digits) * scale, 1n);
 }
 

@@ -7,7 +7,7 @@ import { SPACING } from '@/constants/tokens';
 import { useFormatter } from '@/context/preferences';
 import { useCopyText } from '@/context/use-copy-text';
 import type { InstantTableDiagram } from '@/lib/calculators/software/diagrams';
-import { formatInstant, formatUtcOffset, getDeviceOffsetMinutes } from '@/lib/calculators/software/instant';
+import { formatInstant, formatIsoOffset, getDeviceOffsetMinutes } from '@/lib/calculators/software/instant';
 import { createMessage } from '@/lib/text/display-text';
 
 type RowProps = { labelKey: string; instant: number; offsetMinutes: number };
@@ -15,7 +15,7 @@ type RowProps = { labelKey: string; instant: number; offsetMinutes: number };
 function ZoneRow({ labelKey, instant, offsetMinutes }: RowProps): ReactNode {
   const { formatText, locale } = useFormatter();
   const copyText = useCopyText();
-  const zone = formatText(createMessage(labelKey, { offset: formatUtcOffset(offsetMinutes) }));
+  const zone = formatText(createMessage(labelKey, { offset: formatIsoOffset(offsetMinutes) }));
   const { date, time } = formatInstant(instant, offsetMinutes, locale);
   return (
     <View style={styles.row}>

@@ -17,6 +17,11 @@ export function getSignedRange(bitCount: number): IntegerRange {
   return { min: -signBit, max: signBit - 1n };
 }
 
+/** Returns the values that fit as either signed or unsigned: both −1 and 255 fit 8 bits. */
+export function getWordRange(bitCount: number): IntegerRange {
+  return { min: getSignedRange(bitCount).min, max: getUnsignedRange(bitCount).max };
+}
+
 export function isInRange(value: bigint, { min, max }: IntegerRange): boolean {
   return value >= min && value <= max;
 }

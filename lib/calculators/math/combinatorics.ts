@@ -1,3 +1,4 @@
+import { calculateFallingFactorial, calculatePower } from '@/lib/numbers/big-integer';
 import { createMessage } from '@/lib/text/display-text';
 import { createIntegerOutput, createVerdictOutput } from '@/lib/text/outputs';
 import { createNote, defineCalculator } from '../define-calculator';
@@ -7,28 +8,18 @@ import { createBigIntegerOutput, createDigitTables } from './math-outputs';
 
 type CountingRule = { formula: string; countOutcomes: (n: number, r: number) => bigint };
 
-function multiplyTerms(termCount: number, getTerm: (index: number) => number): bigint {
-  let product = 1n;
-  for (let index = 0; index < termCount; index++) product *= BigInt(getTerm(index));
-  return product;
-}
-
-function countPermutations(n: number, r: number): bigint {
-  return r > n ? 0n : multiplyTerms(r, (index) => n - index);
-}
-
 function countCombinations(n: number, r: number): bigint {
-  return countPermutations(n, r) / countPermutations(r, r);
+  return calculateFallingFactorial(n, r) / calculateFallingFactorial(r, r);
 }
 
 const RULES = {
   combinations: { formula: 'n! / (r! (n − r)!)', countOutcomes: countCombinations },
-  permutations: { formula: 'n! / (n − r)!', countOutcomes: countPermutations },
+  permutations: { formula: 'n! / (n − r)!', countOutcomes: calculateFallingFactorial },
   combinationsWithRepetition: {
     formula: '(n + r − 1)! / (r! (n − 1)!)',
     countOutcomes: (n, r) => countCombinations(n + r - 1, r),
   },
-  permutationsWithRepetition: { formula: 'nʳ', countOutcomes: (n, r) => multiplyTerms(r, () => n) },
+  permutationsWithRepetition: { formula: 'nʳ', countOutcomes: calculatePower },
 } satisfies Record<string, CountingRule>;
 
 function selectRuleId(isOrdered: boolean, allowsRepetition: boolean): keyof typeof RULES {

@@ -1,3 +1,4 @@
+import { calculatePower } from '@/lib/numbers/big-integer';
 import { localizeDecimalSeparator } from '@/lib/numbers/format-number';
 import { normalizeCharacters } from '@/lib/numbers/normalize-characters';
 import { getNumberSymbols } from '@/lib/numbers/number-symbols';
@@ -30,7 +31,7 @@ function parseUnsignedFraction(text: string, locale: string): ParseResult<RawFra
     return rejectValue('unreadableFraction', { decimal: createNumberOutput(0.75) });
   return acceptValue({
     numerator: BigInt(integerDigits + fractionDigits),
-    denominator: BigInt(`1${'0'.repeat(fractionDigits.length)}`),
+    denominator: calculatePower(10, fractionDigits.length),
   });
 }
 

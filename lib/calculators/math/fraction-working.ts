@@ -1,3 +1,4 @@
+import { getMagnitude } from '@/lib/numbers/big-integer';
 import { createMessage, type MessageParameters } from '@/lib/text/display-text';
 import type { FractionToken, FractionWorking } from './diagrams';
 import { calculateGcd, calculateLcm } from './divisibility';
@@ -11,10 +12,6 @@ type Step = FractionWorking['steps'][number];
 type Working = { steps: Step[]; rawResult: RawFraction };
 
 const OPERATORS: Record<Operation, string> = { add: '+', subtract: '−', multiply: '×', divide: '÷' };
-
-function getMagnitude(value: bigint): bigint {
-  return value < 0n ? -value : value;
-}
 
 function listTokens({ numerator, denominator }: RawFraction): FractionToken[] {
   const digits = getMagnitude(numerator).toString();

@@ -18,8 +18,8 @@ function createGraph(points: ChartPoint[], roots: number[], vertex?: ChartPoint)
   const vertexMarkers = vertex
     ? [{ ...vertex, label: createMessage('labels.vertex'), color: 'amber' as const }]
     : [];
-  const heights = points.map((point) => point.y);
-  const [minY, maxY] = [Math.min(0, ...heights), Math.max(0, ...heights)];
+  const yValues = points.map((point) => point.y);
+  const [minY, maxY] = [Math.min(0, ...yValues), Math.max(0, ...yValues)];
   const margin = (maxY - minY) * Y_MARGIN_SHARE;
   return {
     type: 'lineChart',

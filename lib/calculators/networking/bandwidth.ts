@@ -75,7 +75,7 @@ function solveTransfer(known: ParsedValues<typeof inputs>['solveFor'], efficienc
   return { bitCount, bitsPerSecond, seconds: bitCount.dividedBy(bitsPerSecond.times(efficiency)) };
 }
 
-function createTimeOutput(seconds: Decimal): DurationOutput {
+function createTransferTimeOutput(seconds: Decimal): DurationOutput {
   return createDurationOutput(seconds, { format: 'largestUnits' });
 }
 
@@ -94,7 +94,7 @@ function createTimeComparison(bitCount: Decimal, effectiveRate: Decimal): Compar
         return {
           label: isHighlighted ? createMessage('labels.yourSpeed', { speed }) : speed,
           value: seconds.toNumber(),
-          valueText: createTimeOutput(seconds),
+          valueText: createTransferTimeOutput(seconds),
           isHighlighted,
         };
       }),
@@ -108,7 +108,7 @@ export const bandwidth = defineCalculator({
     const { bitCount, bitsPerSecond, seconds } = solveTransfer(solveFor, efficiency);
     const effectiveRate = bitsPerSecond.times(efficiency);
     const outputs = {
-      transferTime: createTimeOutput(seconds),
+      transferTime: createTransferTimeOutput(seconds),
       transferRate: createBitRateOutput(bitsPerSecond),
       dataSize: createScaledOutput(convertQuantity(bitCount, 'bit', 'gigabyte'), 'gigabyte', [
         'terabyte',

@@ -1,4 +1,4 @@
-import ipaddr from 'ipaddr.js';
+import { calculatePower } from '@/lib/numbers/big-integer';
 import { formatSuperscript } from '@/lib/numbers/superscript';
 import { createMessage, createTextList, type NumberOutput } from '@/lib/text/display-text';
 import {
@@ -9,6 +9,7 @@ import {
 } from '@/lib/text/outputs';
 import { createFieldError, defineCalculator } from '../define-calculator';
 import { defineIntegerInput, defineOptionalInput, defineTextInput } from '../inputs';
+import { findAddressType } from './address-type';
 import type { Ipv6AddressDiagram } from './diagrams';
 import {
   formatIpv6Address,
@@ -36,15 +37,8 @@ const ADDRESS_RANGES = {
   globalUnicast: ['2000::/3'],
 };
 
-function classifyAddress(address: ipaddr.IPv6): string {
-  const match = Object.entries(ADDRESS_RANGES).find(([, ranges]) =>
-    ranges.some((range) => address.match(ipaddr.IPv6.parseCIDR(range))),
-  );
-  return match?.[0] ?? 'reserved';
-}
-
 function createPowerOfTwoOutput(exponent: number): NumberOutput {
-  const count = (1n << BigInt(exponent)).toString();
+  const count = calculatePower(2, exponent).toString();
   const output = createIntegerOutput(count);
   if (exponent < MIN_POWER_FORM_EXPONENT) return output;
   const superscript = formatSuperscript(exponent);
@@ -98,7 +92,7 @@ export const ipv6Prefix = defineCalculator({
     const subnetLength = subnetPrefixLength ?? DEFAULT_SUBNET_PREFIX_LENGTH;
     const subnetBitCount = subnetLength - prefixLength;
     const subnetCount = subnetBitCount >= 0 ? createPowerOfTwoOutput(subnetBitCount) : undefined;
-    const addressType = createVerdictOutput(classifyAddress(address));
+    const addressType = createVerdictOutput(findAddressType(address, ADDRESS_RANGES) ?? 'reserved');
     const addressOutputs = {
       compressedAddress: createTextOutput(formatIpv6Address(address)),
       expandedAddress: createTextOutput(listExpandedGroups(address).join(':')),

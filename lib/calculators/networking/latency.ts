@@ -10,8 +10,7 @@ import { SIGNIFICANT_DIGITS } from './data-outputs';
 /** Milliseconds, one way. */
 type Delays = { propagationDelay: Decimal; serializationDelay: Decimal; processingDelay: Decimal };
 
-/** Kilometers per second. */
-const SPEED_OF_LIGHT = new Decimal('299792.458');
+const SPEED_OF_LIGHT = convertQuantity(1, 'light-speed', 'kilometer-per-second');
 const FIBER_REFRACTIVE_INDEX = 1.4682;
 const COPPER_VELOCITY_FACTOR = 0.66;
 const SIGNAL_SPEEDS = {

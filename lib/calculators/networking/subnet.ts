@@ -4,6 +4,7 @@ import { createIntegerOutput, createTextOutput, createVerdictOutput } from '@/li
 import type { BitGrid } from '../charts';
 import { defineCalculator } from '../define-calculator';
 import { defineTextInput } from '../inputs';
+import { findAddressType } from './address-type';
 import {
   ADDRESS_BIT_COUNT,
   createAddressOutput,
@@ -29,11 +30,7 @@ const SPECIAL_RANGES = {
 };
 
 function classifyAddress(address: number): string {
-  const parsedAddress = ipaddr.IPv4.parse(formatIpv4Address(address));
-  const match = Object.entries(SPECIAL_RANGES).find(([, ranges]) =>
-    ranges.some((range) => parsedAddress.match(ipaddr.IPv4.parseCIDR(range))),
-  );
-  return match?.[0] ?? 'public';
+  return findAddressType(ipaddr.IPv4.parse(formatIpv4Address(address)), SPECIAL_RANGES) ?? 'public';
 }
 
 function createAddressGrid({ address, prefixLength }: Ipv4Network): BitGrid {

@@ -1,3 +1,4 @@
+import { calculateFallingFactorial } from '@/lib/numbers/big-integer';
 import { Decimal } from '@/lib/numbers/decimal';
 import {
   createMessage,
@@ -32,9 +33,7 @@ function calculateFactorial(size: number): Decimal {
     const stirlingFactor = Math.sqrt(2 * Math.PI * size) * Math.exp(1 / (12 * size));
     return new Decimal(size).dividedBy(EULER_NUMBER).pow(size).times(stirlingFactor);
   }
-  let product = 1n;
-  for (let factor = 2; factor <= size; factor += 1) product *= BigInt(factor);
-  return new Decimal(product.toString()).toSignificantDigits();
+  return new Decimal(calculateFallingFactorial(size, size).toString()).toSignificantDigits();
 }
 
 function countOperations(classId: ComplexityClassId, size: number): Decimal {

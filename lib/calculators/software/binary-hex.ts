@@ -1,3 +1,5 @@
+import { groupDigitsFromRight } from '@/lib/number-base/digit-groups';
+import { toggleBit } from '@/lib/number-base/word-numeral';
 import { createMessage } from '@/lib/text/display-text';
 import { createIntegerOutput } from '@/lib/text/outputs';
 import type { BitGrid } from '../charts';
@@ -21,7 +23,7 @@ import {
   createDigitsOutput,
   createRangeError,
   createWordOutputs,
-  groupDigitsInFours,
+  DIGIT_GROUP_SIZE,
   MAX_INTEGER_TEXT_LENGTH,
   parseInteger,
   type BaseId,
@@ -55,14 +57,15 @@ export function toggleInputBit(formValues: FormValues, bitIndex: number, locale:
   if (!parsed.isValid) return undefined;
   const { inputBase, bitWidth, signedness } = parsed.value;
   const bitCount = WORD_BIT_COUNTS[bitWidth];
-  const pattern = readAsUnsigned(inputBase.inputValue, bitCount) ^ (1n << BigInt(bitIndex));
+  const word = toggleBit({ value: inputBase.inputValue, bitCount }, bitIndex);
+  const pattern = readAsUnsigned(word.value, bitCount);
   switch (inputBase.id) {
     case 'decimal':
       return (signedness === 'signed' ? readAsSigned(pattern, bitCount) : pattern).toString();
     case 'hexadecimal':
-      return groupDigitsInFours(formatWordHexadecimal(pattern, bitCount));
+      return groupDigitsFromRight(formatWordHexadecimal(pattern, bitCount), DIGIT_GROUP_SIZE);
     case 'binary':
-      return groupDigitsInFours(formatWordBits(pattern, bitCount));
+      return groupDigitsFromRight(formatWordBits(pattern, bitCount), DIGIT_GROUP_SIZE);
     case 'octal':
       return pattern.toString(8);
   }

@@ -4,8 +4,7 @@ import type { BitGrid } from '../charts';
 import { defineCalculator } from '../define-calculator';
 import {
   formatWordBits,
-  getSignedRange,
-  getUnsignedRange,
+  getWordRange,
   isInRange,
   readAsSigned,
   readAsUnsigned,
@@ -99,7 +98,7 @@ export const bitwise = defineCalculator({
   inputs,
   compute({ firstOperand, operation, bitWidth }) {
     const bitCount = WORD_BIT_COUNTS[bitWidth];
-    const range = { min: getSignedRange(bitCount).min, max: getUnsignedRange(bitCount).max };
+    const range = getWordRange(bitCount);
     const otherOperand = 'secondOperand' in operation ? operation.secondOperand : undefined;
     const errors = Object.entries({ firstOperand, secondOperand: otherOperand })
       .filter(([, operand]) => operand !== undefined && !isInRange(operand, range))

@@ -1,5 +1,6 @@
 import { getDayNumber, type CalendarDate } from '@/lib/dates/calendar-date';
 import { formatDate } from '@/lib/dates/format-date';
+import { MINUTES_PER_DAY } from '@/lib/dates/time-zones';
 import { memoize } from '@/lib/memoize';
 import { normalizeCharacters } from '@/lib/numbers/normalize-characters';
 import { replaceNarrowSpaces } from '@/lib/numbers/number-symbols';
@@ -8,7 +9,6 @@ import { acceptValue, rejectValue, type ParseResult } from '../inputs';
 // An instant is in milliseconds since 1970-01-01T00:00:00Z, and an offset in minutes east of UTC.
 
 const MILLISECONDS_PER_MINUTE = 60_000;
-const MINUTES_PER_DAY = 1440;
 const MIN_OFFSET_MINUTES = -12 * 60;
 const MAX_OFFSET_MINUTES = 14 * 60;
 
@@ -21,7 +21,7 @@ export function parseUtcOffset(typedText: string): ParseResult<number> {
   return isInRange ? acceptValue(offsetMinutes) : rejectValue('offsetRange');
 }
 
-export function formatUtcOffset(offsetMinutes: number): string {
+export function formatIsoOffset(offsetMinutes: number): string {
   const magnitude = Math.round(Math.abs(offsetMinutes));
   const parts = [Math.floor(magnitude / 60), magnitude % 60].map((part) => String(part).padStart(2, '0'));
   return (offsetMinutes < 0 ? '-' : '+') + parts.join(':');

@@ -1,4 +1,5 @@
-import { normalizeCharacters } from '@/lib/numbers/normalize-characters';
+import { groupDigitsFromRight } from '@/lib/number-base/digit-groups';
+import { removeDigitSeparators } from '@/lib/number-base/parse-numeral';
 import { createMessage, type TextOutput } from '@/lib/text/display-text';
 import { createIntegerOutput, createTextOutput } from '@/lib/text/outputs';
 import { createFieldError, type InvalidEvaluation } from '../define-calculator';
@@ -24,19 +25,17 @@ export type BaseId = keyof typeof BASES;
 /** Leaves room for a separator after each of 64 binary digits. */
 export const MAX_INTEGER_TEXT_LENGTH = 160;
 
+export const DIGIT_GROUP_SIZE = 4;
+
 export const bitWidthInput = defineChoiceInput({
   options: WORD_SIZE_IDS,
   getOptionLabel: (id) => createMessage('labels.bitWidth', { bitCount: WORD_BIT_COUNTS[id as WordSizeId] }),
 });
 
-function removeSeparators(typedText: string): string {
-  return normalizeCharacters(typedText).replace(/[ _]/g, '').toLowerCase();
-}
-
 /** Reads digits of `baseId`, with or without that base's prefix. Only decimal takes a minus. */
 export function parseInteger(typedText: string, baseId: BaseId): ParseResult<bigint> {
   const { prefix, digits: allowedDigits } = BASES[baseId];
-  const text = removeSeparators(typedText);
+  const text = removeDigitSeparators(typedText).toLowerCase();
   const isNegative = text.startsWith('-');
   if (isNegative && baseId !== 'decimal') return rejectValue('minusOutsideDecimal');
   if (/[.,]/.test(text)) return rejectValue('separatorInInteger');
@@ -53,7 +52,7 @@ export function parseInteger(typedText: string, baseId: BaseId): ParseResult<big
 
 /** Takes the base from a 0x, 0b or 0o prefix; text without one is decimal. */
 export function parsePrefixedInteger(typedText: string): ParseResult<bigint> {
-  const unsignedText = removeSeparators(typedText).replace(/^-/, '');
+  const unsignedText = removeDigitSeparators(typedText).toLowerCase().replace(/^-/, '');
   const prefixedBaseIds = ['hexadecimal', 'binary', 'octal'] as const;
   const baseId = prefixedBaseIds.find((id) => unsignedText.startsWith(BASES[id].prefix));
   return parseInteger(typedText, baseId ?? 'decimal');
@@ -71,15 +70,10 @@ export function createRangeError(
   });
 }
 
-/** Inserts a space before every four digits, counted from the right. */
-export function groupDigitsInFours(digits: string): string {
-  return digits.replace(/\B(?=(.{4})+$)/g, ' ');
-}
-
 export function createDigitsOutput(baseId: BaseId, digits: string): TextOutput {
   const { prefix } = BASES[baseId];
   return createTextOutput(prefix + digits, {
-    display: createTextOutput(prefix + groupDigitsInFours(digits)),
+    display: createTextOutput(prefix + groupDigitsFromRight(digits, DIGIT_GROUP_SIZE)),
   });
 }
 

@@ -1,9 +1,10 @@
-import { getWeekdayIndex, WEEKDAY_IDS } from '@/lib/dates/calendar-date';
+import { getMagnitude } from '@/lib/numbers/big-integer';
 import { normalizeCharacters } from '@/lib/numbers/normalize-characters';
 import { createMessage, createTextList } from '@/lib/text/display-text';
 import { createIntegerOutput, createTextOutput, createVerdictOutput } from '@/lib/text/outputs';
 import { createFieldError, createNote, defineCalculator } from '../define-calculator';
 import { getFieldText, type FormValues } from '../form-values';
+import { createWeekdayOutput } from '../formulas/weekday-output';
 import { getSignedRange, isInRange } from '../formulas/word-size';
 import {
   acceptValue,
@@ -18,7 +19,7 @@ import {
   type ParseResult,
 } from '../inputs';
 import type { ParsedValues } from '../inputs/input';
-import { formatUtcOffset, getInstant, isYearSupported, parseUtcOffset, splitInstant } from './instant';
+import { formatIsoOffset, getInstant, isYearSupported, parseUtcOffset, splitInstant } from './instant';
 
 const NANOSECONDS_PER_UNIT = {
   seconds: 1_000_000_000n,
@@ -56,7 +57,7 @@ const inputs = {
 };
 
 function detectUnit(timestamp: bigint): TimestampUnit {
-  const magnitude = timestamp < 0n ? -timestamp : timestamp;
+  const magnitude = getMagnitude(timestamp);
   if (magnitude < BigInt(1e11)) return 'seconds';
   if (magnitude < BigInt(1e14)) return 'milliseconds';
   return magnitude < BigInt(1e17) ? 'microseconds' : 'nanoseconds';
@@ -93,7 +94,7 @@ export function getInstantFormValues(formValues: FormValues, instant: number): R
 
 function formatDateTime(instant: number, offsetMinutes: number | undefined): string {
   const { date, time } = splitInstant(instant, offsetMinutes ?? 0);
-  return `${date}T${time}${offsetMinutes === undefined ? 'Z' : formatUtcOffset(offsetMinutes)}`;
+  return `${date}T${time}${offsetMinutes === undefined ? 'Z' : formatIsoOffset(offsetMinutes)}`;
 }
 
 export const unixTimestamp = defineCalculator({
@@ -110,9 +111,7 @@ export const unixTimestamp = defineCalculator({
 
     const seconds = Math.floor(instant / 1000);
     const utcDateTime = createTextOutput(formatDateTime(instant, undefined));
-    const weekday = createVerdictOutput(
-      WEEKDAY_IDS[getWeekdayIndex(splitInstant(instant, offsetMinutes).date)],
-    );
+    const weekday = createWeekdayOutput(splitInstant(instant, offsetMinutes).date);
     return {
       primaryKey: isFromDate ? 'unixSeconds' : 'utcDateTime',
       outputs: {

@@ -4,8 +4,9 @@ import { createMessage } from '@/lib/text/display-text';
 import { createDateOutput, createIntegerOutput } from '@/lib/text/outputs';
 import type { ProgressBar } from '../charts';
 import { createFieldError, createNote, defineCalculator } from '../define-calculator';
+import { createWeekdayOutput } from '../formulas/weekday-output';
 import { defineDateInput, defineOptionalInput } from '../inputs';
-import { createWeekdayOutput, describePeriod } from './date-texts';
+import { describePeriod } from './date-texts';
 
 type Birthday = { age: number; date: CalendarDate; previousDate: CalendarDate; remainingDayCount: number };
 

@@ -13,6 +13,7 @@ import { getIsoWeekNumber } from '@/lib/dates/iso-week';
 import { createMessage, type DisplayText } from '@/lib/text/display-text';
 import { createDateOutput, createIntegerOutput } from '@/lib/text/outputs';
 import { createFieldError, createNote, defineCalculator, type Note } from '../define-calculator';
+import { createWeekdayOutput } from '../formulas/weekday-output';
 import {
   defineChoiceInput,
   defineDateInput,
@@ -22,7 +23,7 @@ import {
 } from '../inputs';
 import type { NumberInput, ParsedValues } from '../inputs/input';
 import { BUSINESS_CALENDAR_INPUTS, createBusinessCalendar } from './business-calendar';
-import { createWeekdayOutput, describePeriod, type PeriodUnit } from './date-texts';
+import { describePeriod, type PeriodUnit } from './date-texts';
 
 /** `dayNumber` may lie outside the calendar's range. */
 type Movement = { dayNumber: number; offsetText: DisplayText; notes: Note[] };

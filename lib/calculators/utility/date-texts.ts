@@ -1,11 +1,5 @@
-import { getWeekdayIndex, WEEKDAY_IDS, type CalendarDate } from '@/lib/dates/calendar-date';
-import {
-  createTextList,
-  type NumberOutput,
-  type TextList,
-  type VerdictOutput,
-} from '@/lib/text/display-text';
-import { createIntegerOutput, createVerdictOutput } from '@/lib/text/outputs';
+import { createTextList, type NumberOutput, type TextList } from '@/lib/text/display-text';
+import { createIntegerOutput } from '@/lib/text/outputs';
 
 const PERIOD_UNITS = ['years', 'months', 'weeks', 'days'] as const;
 
@@ -17,8 +11,4 @@ export function describePeriod(period: Partial<Record<PeriodUnit, number>>): Tex
     createIntegerOutput(period[unitLabel] ?? 0, { unitLabel });
   const parts = PERIOD_UNITS.filter((unit) => period[unit]).map(describePart);
   return createTextList(parts.length > 0 ? parts : [describePart('days')], ' ');
-}
-
-export function createWeekdayOutput(date: CalendarDate): VerdictOutput {
-  return createVerdictOutput(WEEKDAY_IDS[getWeekdayIndex(date)]);
 }

@@ -11,8 +11,7 @@ import { createMessage, type DisplayText, type NumberOutput, type TextOutput } f
 import { createIntegerOutput, createTextOutput } from '@/lib/text/outputs';
 import { createFieldError, defineCalculator, type InvalidEvaluation } from '../define-calculator';
 import {
-  getSignedRange,
-  getUnsignedRange,
+  getWordRange,
   isInRange,
   readAsSigned,
   readAsUnsigned,
@@ -33,11 +32,10 @@ function createIntegerText(value: bigint): TextOutput {
   return createTextOutput(value.toString(), { display: describeInteger(value) });
 }
 
-/** Accepts the signed and the unsigned range alike, so that both −1 and 255 fit 8 bits. */
 function createWord({ numerator, denominator }: Ratio, bitCount: number): Word | InvalidEvaluation {
   if (numerator % denominator !== 0n) return createFieldError('numberText', 'wordFraction');
   const value = numerator / denominator;
-  const range = { min: getSignedRange(bitCount).min, max: getUnsignedRange(bitCount).max };
+  const range = getWordRange(bitCount);
   if (isInRange(value, range)) return { value, bitCount };
   const limits = { min: describeInteger(range.min), max: describeInteger(range.max) };
   return createFieldError('numberText', 'wordRange', { bitCount, ...limits });
