@@ -39,7 +39,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     ['expo-localization', { supportedLocales: SUPPORTED_LOCALES }],
     [

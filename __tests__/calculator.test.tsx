@@ -1,12 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { renderApp, waitForIdle } from '@/dev/testing/render-app';
+import { pressButton, renderApp, waitForIdle } from '@/dev/testing/render-app';
 
 const getResult = () => screen.getByTestId('result-value');
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await waitForIdle();
-}
 
 async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

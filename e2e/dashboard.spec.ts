@@ -37,6 +37,8 @@ test('check 4: a dragged order survives a restart', async ({ page }) => {
   await pinTwoCards(page);
   await getButton(page, 'Edit').click();
   const rows = page.getByTestId('editable-card');
+  // The list accepts a drag once it has measured its rows.
+  await page.waitForTimeout(DRAG_HOLD_MS);
   await rows.nth(1).getByText('Loan payment').hover();
   await page.mouse.down();
   await page.waitForTimeout(DRAG_HOLD_MS);

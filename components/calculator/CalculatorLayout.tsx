@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { FormScrollView } from '@/components/form/FormScrollView';
 import { KeypadHost } from '@/components/keypad/KeypadHost';
-import { Deferred } from '@/components/ui/Deferred';
+import { AfterFirstFrame, Deferred } from '@/components/ui/Deferred';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { useSessionState } from '@/context/calculator-session';
+import { useEvaluation } from '@/context/calculator-session';
 import { useFormatter } from '@/context/preferences';
 import { useLastInputsWriter } from '@/context/use-last-inputs-writer';
 import { CalculatorFooter } from './CalculatorFooter';
@@ -29,9 +29,8 @@ function LastInputsWriter(): ReactNode {
 
 function ResultAnnouncer(): ReactNode {
   const { formatText } = useFormatter();
-  const output = useSessionState(({ evaluation }) =>
-    evaluation.status === 'ok' ? evaluation.outputs[evaluation.primaryKey] : undefined,
-  );
+  const evaluation = useDeferredValue(useEvaluation());
+  const output = evaluation.status === 'ok' ? evaluation.outputs[evaluation.primaryKey] : undefined;
   useAnnouncement(output ? formatText(output) : '');
   return null;
 }
@@ -45,7 +44,9 @@ export function CalculatorLayout(props: Props): ReactNode {
     <ScreenLayout>
       <KeypadHost>
         <StackHeader title={translate('name')}>
-          <ShareActions />
+          <AfterFirstFrame>
+            <ShareActions />
+          </AfterFirstFrame>
         </StackHeader>
         <FormScrollView
           overlay={isResultHidden && <CompactResultBar />}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Deferred } from '@/components/ui/Deferred';
+import { AfterFirstFrame, Deferred } from '@/components/ui/Deferred';
 import { CalculatorForm } from './CalculatorForm';
 import { CalculatorLayout } from './CalculatorLayout';
 import { ResultDetails } from './ResultDetails';
@@ -10,7 +10,7 @@ export function FormScreen({ children }: { children?: ReactNode }): ReactNode {
   return (
     <CalculatorLayout>
       <ResultPanel />
-      {children ?? <CalculatorForm />}
+      <AfterFirstFrame>{children ?? <CalculatorForm />}</AfterFirstFrame>
       <Deferred>
         <ResultDetails />
       </Deferred>

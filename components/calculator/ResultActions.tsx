@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { AfterFirstFrame } from '@/components/ui/Deferred';
 import { IconButton } from '@/components/ui/IconButton';
 import { estimateTextWidth } from '@/components/ui/text-width';
-import { SPACING, TEXT_VARIANTS } from '@/constants/tokens';
+import { MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '@/constants/tokens';
 import { useCalculatorSession, useSessionState } from '@/context/calculator-session';
 import { useLiveQuery } from '@/context/database';
 import { useFormatter } from '@/context/preferences';
@@ -23,8 +24,7 @@ type Props = {
 /** The margins, paddings, icons and Copy button that share the line. Long labels drop the icons to stay on it. */
 const WIDTH_AROUND_LABELS = 210;
 
-/** Save, Pin and Copy for a GradientPanel, or the prompt to add a missing exchange rate. */
-export function ResultActions({ getCopyText }: Props): ReactNode {
+function ActionButtons({ getCopyText }: Props): ReactNode {
   const { t } = useTranslation('calculator');
   const { calculatorId, store } = useCalculatorSession();
   const formatter = useFormatter();
@@ -79,6 +79,15 @@ export function ResultActions({ getCopyText }: Props): ReactNode {
   );
 }
 
+/** Save, Pin and Copy for a GradientPanel, or the prompt to add a missing exchange rate. */
+export function ResultActions(props: Props): ReactNode {
+  return (
+    <AfterFirstFrame fallback={<View style={styles.actions} />}>
+      <ActionButtons {...props} />
+    </AfterFirstFrame>
+  );
+}
+
 export function CompactSaveButton(): ReactNode {
   const { t } = useTranslation('calculator');
   const { saveCurrentResult } = useSaveResult();
@@ -96,6 +105,12 @@ export function CompactSaveButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'flex-end', marginTop: 10, marginRight: -SPACING.md },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: 10,
+    marginRight: -SPACING.md,
+  },
   buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -6,8 +6,8 @@ import type { SearchResult } from '@/lib/search/catalog-search';
 import { CalculatorRow } from './CalculatorRow';
 import { ConversionAnswer } from './ConversionAnswer';
 
-/** About what fits above the keyboard. These rows update with the keystroke, and the others follow. */
-const IMMEDIATE_ROW_COUNT = 5;
+/** The best matches update with the keystroke, and the others in the next frame. */
+const IMMEDIATE_ROW_COUNT = 3;
 const MAX_ROW_COUNT = 30;
 const NO_CALCULATORS: SearchResult['calculators'] = [];
 

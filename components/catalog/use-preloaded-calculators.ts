@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { createFormControl, type FieldValues } from 'react-hook-form';
 import { getCategoryComponents } from '@/components/calculator/category-components';
 import { useToday } from '@/context/clock';
 import { useFormatter, usePreferences } from '@/context/preferences';
@@ -9,8 +10,8 @@ const FIRST_DELAY_MS = 350;
 const STEP_DELAY_MS = 16;
 
 /**
- * Once a list has opened, loads its calculators one by one and formats their examples, so that a tap finds
- * the modules, unit factors and Intl formats ready. `calculatorIds` must keep its identity.
+ * Once a list has opened, runs the examples of its calculators one by one, so that a tap finds the modules,
+ * the form library, unit factors and Intl formats loaded. `calculatorIds` must keep its identity.
  */
 export function usePreloadedCalculators(calculatorIds: readonly string[]): void {
   const { formatText } = useFormatter();
@@ -22,7 +23,10 @@ export function usePreloadedCalculators(calculatorIds: readonly string[]): void 
     const preloadCalculator = (index: number): void => {
       const { id, categoryId, getCalculator } = getRegisteredCalculator(calculatorIds[index]);
       const { inputs, evaluate } = getCalculator();
-      const evaluation = evaluate(toFormValues(inputs, getExampleValues(inputs, context), locale), context);
+      const form = createFormControl<FieldValues>({
+        defaultValues: toFormValues(inputs, getExampleValues(inputs, context), locale),
+      });
+      const evaluation = evaluate(form.getValues(), context);
       if (evaluation.status === 'ok') formatText(evaluation.outputs[evaluation.primaryKey]);
       getCategoryComponents(categoryId).screens[id]?.();
       if (index + 1 < calculatorIds.length) timer = setTimeout(preloadCalculator, STEP_DELAY_MS, index + 1);

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { useCardStyles } from '@/components/ui/Card';
+import { AfterFirstFrame } from '@/components/ui/Deferred';
 import { GradientPanel } from '@/components/ui/GradientPanel';
 import { IconButton } from '@/components/ui/IconButton';
 import { ValueText } from '@/components/ui/ValueText';
@@ -20,16 +22,19 @@ type Props = {
   children: ReactNode;
 };
 
+/** That of an AmountCard without a message. */
+const SOURCE_HEIGHT = 128;
 const PANEL_GAP = 4;
 const SWAP_RING_SIZE = MIN_TOUCH_SIZE + 2 * PANEL_GAP;
 
 /** The amount above the result, joined by the swap button. */
 export function ConverterPanels({ source, targetPicker, swapLabel, onSwap, children }: Props): ReactNode {
   const styles = useStyles();
+  const { surface } = useCardStyles();
   const { playHaptic } = useServices();
   return (
     <View>
-      {source}
+      <AfterFirstFrame fallback={<View style={[surface, styles.sourceFallback]} />}>{source}</AfterFirstFrame>
       <View style={styles.swapRing}>
         <IconButton
           icon="swap-vertical"
@@ -76,6 +81,7 @@ export function ConverterResult({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  sourceFallback: { height: SOURCE_HEIGHT, borderRadius: RADIUS.panel },
   swapRing: {
     zIndex: 1,
     alignSelf: 'center',

@@ -1,9 +1,10 @@
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useKeypad } from '@/components/keypad/keypad-controller';
 import { Chip } from '@/components/ui/Chip';
+import { useProgressiveList } from '@/components/ui/Deferred';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS, SPACING } from '@/constants/tokens';
 import { useFormatter } from '@/context/preferences';
@@ -13,7 +14,7 @@ import { useIsShortScreen } from './use-is-short-screen';
 
 type Props = { selectedId: DimensionId; onSelect: (dimensionId: DimensionId) => void; onSearch: () => void };
 
-/** Enough to fill a phone's width in the first frame. */
+/** Enough to fill a phone's width. */
 const INITIAL_CHIP_COUNT = 5;
 /** How much of the previous chip stays visible, to show that the line scrolls both ways. */
 const PREVIOUS_CHIP_WIDTH = 72;
@@ -22,7 +23,7 @@ const PREVIOUS_CHIP_WIDTH = 72;
 export function DimensionChips({ selectedId, onSelect, onSearch }: Props): ReactNode {
   const { t } = useTranslation('converters');
   const { formatText } = useFormatter();
-  const chipCount = useDeferredValue(DIMENSION_IDS.length, INITIAL_CHIP_COUNT);
+  const dimensionIds = useProgressiveList(DIMENSION_IDS, INITIAL_CHIP_COUNT);
   const isShortScreen = useIsShortScreen();
   const isHidden = useStore(useKeypad().store, (state) => isShortScreen && state.layout !== undefined);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -52,7 +53,7 @@ export function DimensionChips({ selectedId, onSelect, onSearch }: Props): React
         contentContainerStyle={styles.chips}
         onContentSizeChange={setContentWidth}
       >
-        {DIMENSION_IDS.slice(0, chipCount).map((dimensionId) => (
+        {dimensionIds.map((dimensionId) => (
           <View
             key={dimensionId}
             onLayout={({ nativeEvent }) => chipOffsetsRef.current.set(dimensionId, nativeEvent.layout.x)}

@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CalculatorLayout } from '@/components/calculator/CalculatorLayout';
 import { ResultActions } from '@/components/calculator/ResultActions';
 import { PickerPill } from '@/components/form/PickerPill';
 import { useKeypad } from '@/components/keypad/keypad-controller';
-import { Deferred } from '@/components/ui/Deferred';
+import { AfterFirstFrame, Deferred } from '@/components/ui/Deferred';
+import { MIN_TOUCH_SIZE } from '@/constants/tokens';
 import { useCalculatorSession } from '@/context/calculator-session';
 import { useLiveQuery, useMutationRunner } from '@/context/database';
 import { useFormatter } from '@/context/preferences';
@@ -74,11 +76,15 @@ function UnitConverter(): ReactNode {
       : formatText(createUnitName(toUnit));
   return (
     <>
-      <DimensionChips
-        selectedId={getUnitDimension(fromUnit)}
-        onSelect={(dimensionId) => setFormValues(getDimensionPair(dimensionId, recentPairs))}
-        onSearch={() => openPicker(t('unitConverter.searchUnits'), 'fromUnit', { listsAllDimensions: true })}
-      />
+      <AfterFirstFrame fallback={<View style={{ height: MIN_TOUCH_SIZE }} />}>
+        <DimensionChips
+          selectedId={getUnitDimension(fromUnit)}
+          onSelect={(dimensionId) => setFormValues(getDimensionPair(dimensionId, recentPairs))}
+          onSearch={() =>
+            openPicker(t('unitConverter.searchUnits'), 'fromUnit', { listsAllDimensions: true })
+          }
+        />
+      </AfterFirstFrame>
       <ConverterPanels
         source={
           <UnitAmountField

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { openCalculator } from '@/components/catalog/open-calculator';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
+import { useProgressiveList } from '@/components/ui/Deferred';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { TileGrid } from '@/components/ui/TileGrid';
@@ -18,6 +19,8 @@ import type { SavedResult } from '@/lib/results/saved-result';
 import { ResultCard } from './ResultCard';
 
 type InsightSectionId = Exclude<SectionId, 'more'>;
+
+const INITIAL_CARD_COUNT = 4;
 
 const SUGGESTED_CALCULATOR_IDS: Record<InsightSectionId, string> = {
   health: 'body-mass-index',
@@ -104,7 +107,9 @@ export function DashboardSections({
 }: {
   dashboard: Dashboard;
 }): ReactNode {
-  const sections = groupCardsBySection(cards);
+  const orderedCards = groupCardsBySection(cards).flatMap((section) => section.cards);
+  const shownCards = useProgressiveList(orderedCards, INITIAL_CARD_COUNT);
+  const sections = groupCardsBySection(shownCards);
   const compactSectionIds = SECTION_IDS.filter((id) => id !== 'more').filter(
     (id) => !sections.some((section) => section.sectionId === id),
   );
@@ -117,7 +122,7 @@ export function DashboardSections({
           newestResult={newestResultBySection[section.sectionId]}
         />
       ))}
-      {compactSectionIds.length > 0 && (
+      {compactSectionIds.length > 0 && shownCards.length === cards.length && (
         <ListCard>
           {compactSectionIds.map((id) => (
             <CompactSection key={id} sectionId={id} newestResult={newestResultBySection[id]} />

@@ -32,14 +32,24 @@ export function HistoryRow({ row }: { row: SavedResultRow }): ReactNode {
   );
   const isSelecting = isSelected !== undefined;
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
   // The list recycles rows, so a swiped one must not stay open for the next result.
-  useEffect(() => swipeableRef.current?.reset(), [id, isSelecting]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    isSwipedRef.current = false;
+  }, [id, isSelecting]);
 
   const name = getCalculatorName(formatter);
   const inputsText = formatBriefInputs(result, formatter);
   const valueText = formatter.formatText(result.primaryOutput);
   const timeText = formatTime(getLocalTime(result.createdAt), formatter.locale);
   const noteLabel = t(note ? 'calculator:actions.editNote' : 'calculator:actions.addNote');
+
+  function openResult(): void {
+    if (isSelecting) toggleResult(id);
+    // The touch that swipes a row can also end as a press.
+    else if (!isSwipedRef.current) openCalculator(calculatorId, { resultId: id });
+  }
 
   function deleteResult(): void {
     void deleteResults({ ids: [id], isInverted: false });
@@ -75,6 +85,8 @@ export function HistoryRow({ row }: { row: SavedResultRow }): ReactNode {
       ref={swipeableRef}
       enabled={!isSelecting}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       renderRightActions={renderActions}
       childrenContainerStyle={styles.surface}
     >
@@ -90,8 +102,8 @@ export function HistoryRow({ row }: { row: SavedResultRow }): ReactNode {
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' ? deleteResult() : editNote()
         }
-        onPress={() => (isSelecting ? toggleResult(id) : openCalculator(calculatorId, { resultId: id }))}
-        onLongPress={() => toggleResult(id)}
+        onPress={openResult}
+        onLongPress={() => isSwipedRef.current || toggleResult(id)}
         style={styles.row}
       >
         {isSelecting ? (

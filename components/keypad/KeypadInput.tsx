@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_INPUT_FONT_SCALE, useInputStyles } from '@/components/form/input-styles';
@@ -73,12 +73,13 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
     changeText(text, selectionRef.current);
   }
 
-  const handlersRef = useRef({ applyKey, onActiveChange });
-  useImperativeHandle(handlersRef, () => ({ applyKey, onActiveChange }));
+  const reportActiveChange = useEffectEvent((isFieldActive: boolean) => onActiveChange?.(isFieldActive));
+  const applyKeyRef = useRef(applyKey);
+  useImperativeHandle(applyKeyRef, () => applyKey);
   const [field] = useState<KeypadField>(() => ({
     focus: () => inputRef.current?.focus(),
     blur: () => inputRef.current?.blur(),
-    applyKey: (key) => handlersRef.current?.applyKey(key),
+    applyKey: (key) => applyKeyRef.current?.(key),
     measurePosition: () =>
       new Promise((resolve) => inputRef.current?.measureInWindow((x, y) => resolve({ x, y }))),
   }));
@@ -89,19 +90,19 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
     setForcedSelection(isActive ? { start: 0, end: value.length } : undefined);
   }
 
-  // The focus follows the first frame, so that the keypad does not delay the screen or sheet that opens.
-  const shouldFocus = useDeferredValue(autoFocus, false);
+  // A timer lets the field appear before the keypad is mounted.
   useEffect(() => {
-    if (shouldFocus) field.focus();
-  }, [shouldFocus, field]);
+    const timer = autoFocus ? setTimeout(field.focus) : undefined;
+    return () => clearTimeout(timer);
+  }, [autoFocus, field]);
   useEffect(() => registerField(field), [registerField, field]);
   useEffect(() => {
     if (isActive) openKeypad(field, layout);
   }, [isActive, openKeypad, field, layout]);
   useEffect(() => {
     if (!isActive) return undefined;
-    handlersRef.current?.onActiveChange?.(true);
-    return () => handlersRef.current?.onActiveChange?.(false);
+    reportActiveChange(true);
+    return () => reportActiveChange(false);
   }, [isActive]);
   // Where pressing a key moves the focus to that key, the field takes it back.
   useEffect(() => {

@@ -16,9 +16,10 @@ export async function preloadStartupData(services: DeviceServices): Promise<void
   void loadFonts(resolveLocale('system', deviceLocales).language);
 
   const database = await databasePromise;
-  const settings = await database.query(getSettings, undefined);
   await Promise.all([
-    loadTranslations(resolveLocale(settings.language, deviceLocales).language),
+    database
+      .query(getSettings, undefined)
+      .then((settings) => loadTranslations(resolveLocale(settings.language, deviceLocales).language)),
     database.query(getDashboard, undefined),
     database.query(listCurrencyRates, undefined),
     database.query(listLastInputs, undefined),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/Card';
+import { useProgressiveList } from '@/components/ui/Deferred';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StatusCard } from '@/components/ui/StatusCard';
 import type { TemplateId } from '@/constants/track-templates';
@@ -10,12 +11,15 @@ import { ArchivedTrackRow } from './ArchivedTrackRow';
 import { TemplateGrid } from './TemplateGrid';
 import { TrackCard } from './TrackCard';
 
+const INITIAL_CARD_COUNT = 2;
+
 type Props = { summaries: TrackSummary[]; onCreate: (templateId?: TemplateId) => void };
 
 /** The active tracks, or the templates while there are none, followed by the archived tracks. */
 export function TrackList({ summaries, onCreate }: Props): ReactNode {
   const { t } = useTranslation('tracks');
   const activeSummaries = summaries.filter(({ track }) => !track.isArchived);
+  const shownSummaries = useProgressiveList(activeSummaries, INITIAL_CARD_COUNT);
   const archivedTracks = summaries.map(({ track }) => track).filter((track) => track.isArchived);
   return (
     <>
@@ -29,7 +33,7 @@ export function TrackList({ summaries, onCreate }: Props): ReactNode {
           <TemplateGrid onSelect={onCreate} />
         </>
       )}
-      {activeSummaries.map((summary) => (
+      {shownSummaries.map((summary) => (
         <AccentProvider key={summary.track.id} accentId={getTrackStyle(summary.track).accentId}>
           <TrackCard summary={summary} />
         </AccentProvider>

@@ -1,4 +1,4 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { ServicesContext } from '@/context/services';
 import { hideSnackbar } from '@/context/snackbar';
@@ -18,6 +18,11 @@ const MAX_SETTLE_STEP_COUNT = 20;
 /** Lets pending queries, effects and short timers finish. */
 export async function waitForIdle(): Promise<void> {
   for (let step = 0; step < 3; step += 1) await act(() => jest.advanceTimersByTimeAsync(20));
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await waitForIdle();
 }
 
 /** Renders the real routes at `initialUrl` over an in-memory SQLite database. */

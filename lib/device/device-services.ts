@@ -11,7 +11,7 @@ export class SharingUnavailableError extends Error {
   }
 }
 
-/** Everything that the app asks of the device. The entry point passes an implementation to AppRoot. */
+/** Everything that the app asks of the device. The entry point passes an implementation to createAppRoot. */
 export type DeviceServices = DatabaseServices & {
   copyText: (text: string) => Promise<void>;
   playHaptic: (effect: HapticEffect) => void;

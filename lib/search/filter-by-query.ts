@@ -1,6 +1,11 @@
 import { normalizeSearchText } from './normalize-search-text';
 
-export type SearchEntry<Item> = { item: Item; /** Normalized, most important first. */ texts: string[] };
+export type SearchEntry<Item> = {
+  item: Item;
+  /** Normalized, most important first. */
+  texts: string[];
+  joinedTexts: string;
+};
 
 const NO_MATCH = Infinity;
 
@@ -20,7 +25,10 @@ export function createSearchEntries<Item>(
   items: readonly Item[],
   getTexts: (item: Item) => (string | undefined)[],
 ): SearchEntry<Item>[] {
-  return items.map((item) => ({ item, texts: getTexts(item).map((text = '') => normalizeSearchText(text)) }));
+  return items.map((item) => {
+    const texts = getTexts(item).map((text = '') => normalizeSearchText(text));
+    return { item, texts, joinedTexts: texts.join('\n') };
+  });
 }
 
 /** Returns the items that contain every word of `query`, best match first. */
@@ -28,11 +36,11 @@ export function searchEntries<Item>(entries: readonly SearchEntry<Item>[], query
   const phrase = normalizeSearchText(query);
   const terms = phrase.split(' ');
   return entries
+    .filter(({ joinedTexts }) => terms.every((term) => joinedTexts.includes(term)))
     .map(({ item, texts }) => {
       const termRank = terms.reduce((total, term) => total + getEntryRank(texts, term), 0);
       return { item, rank: terms.length > 1 ? Math.min(termRank, getEntryRank(texts, phrase)) : termRank };
     })
-    .filter(({ rank }) => rank !== NO_MATCH)
     .sort((left, right) => left.rank - right.rank)
     .map(({ item }) => item);
 }

@@ -8,7 +8,13 @@ import {
   localizeDecimalSeparator,
 } from '@/lib/numbers/format-number';
 import { NO_BREAK_SPACE } from '@/lib/numbers/number-symbols';
-import type { DisplayText, DurationOutput, Message, NumberOutput, OutputValue } from './display-text';
+import type {
+  DisplayText,
+  DurationOutput,
+  MessageParameters,
+  NumberOutput,
+  OutputValue,
+} from './display-text';
 import { formatClockDuration, splitIntoHoursAndMinutes, splitIntoLargestUnits } from './split-duration';
 
 /** A run of formatted text; a large value draws its unit runs smaller. */
@@ -33,6 +39,9 @@ type FormatterOptions = {
   keyPrefixes?: string[];
 };
 
+/** Texts without parameters. A list row looks up several, and an i18next lookup is slow. */
+const cachedTextsByI18n = new WeakMap<I18n, Map<string, string>>();
+
 const createValueSegment = (text: string): TextSegment => ({ text, isUnit: false });
 
 /** "6%" is written without a space in these languages, and "30°" in all. */
@@ -41,12 +50,21 @@ const ATTACHED_SYMBOL_PATTERN = /^[°′″]$/;
 
 export function createFormatter(options: FormatterOptions): Formatter {
   const { i18n, locale, currencyCode, keyPrefixes = [] } = options;
+  const cachedTexts = cachedTextsByI18n.get(i18n) ?? new Map<string, string>();
+  cachedTextsByI18n.set(i18n, cachedTexts);
 
   function getCandidateKeys(key: string): string[] {
     return key.includes(':') ? [key] : [...keyPrefixes, 'calculator:'].map((prefix) => prefix + key);
   }
 
-  function formatMessage({ key, parameters = {} }: Omit<Message, 'type'>): string {
+  function translate(key: string): string {
+    const cacheKey = `${keyPrefixes[0]} ${key}`;
+    const text = cachedTexts.get(cacheKey) ?? formatMessage(key, {});
+    cachedTexts.set(cacheKey, text);
+    return text;
+  }
+
+  function formatMessage(key: string, parameters: MessageParameters): string {
     const replace = Object.fromEntries(
       Object.entries(parameters).map(([name, value]) => [
         name,
@@ -65,7 +83,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
     const value = createValueSegment(output.isSigned && isPositive ? `+${text}` : text);
     if (output.unit === undefined) return [value];
 
-    const symbol = formatMessage({ key: `units:symbols.${output.unit}` });
+    const symbol = translate(`units:symbols.${output.unit}`);
     const isAttached =
       ATTACHED_SYMBOL_PATTERN.test(symbol) ||
       (output.unit === 'percent' && LANGUAGES_WITHOUT_PERCENT_SPACE.includes(i18n.language));
@@ -106,12 +124,16 @@ export function createFormatter(options: FormatterOptions): Formatter {
           ),
         ];
       case 'verdict':
-        return [createValueSegment(formatMessage({ key: `verdicts.${output.value}` }))];
+        return [createValueSegment(translate(`verdicts.${output.value}`))];
     }
   }
 
   function formatSegments(text: DisplayText): TextSegment[] {
-    if (text.type === 'message') return [createValueSegment(formatMessage(text))];
+    if (text.type === 'message') {
+      return [
+        createValueSegment(text.parameters ? formatMessage(text.key, text.parameters) : translate(text.key)),
+      ];
+    }
     if (text.type === 'list') {
       return text.items.flatMap((item, index) =>
         index === 0 ? formatSegments(item) : [createValueSegment(text.separator), ...formatSegments(item)],
@@ -122,10 +144,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
     const segments = formatValueSegments(text);
     if (text.unitLabel === undefined) return segments;
     const count = Math.abs(Number(text.value));
-    const label = formatMessage({
-      key: `unitLabels.${text.unitLabel}`,
-      parameters: Number.isFinite(count) ? { count } : {},
-    });
+    const label = formatMessage(`unitLabels.${text.unitLabel}`, Number.isFinite(count) ? { count } : {});
     return [...segments, { text: ` ${label}`, isUnit: true }];
   }
 
@@ -140,7 +159,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
     currencyCode,
     formatText,
     formatSegments,
-    translate: (key) => formatMessage({ key }),
+    translate,
     hasTranslation: (key, count) => i18n.exists(getCandidateKeys(key), { count }),
   };
 }
