@@ -1,10 +1,10 @@
 import type { Language } from './languages';
 import type { FontWeight } from './tokens';
 
-export type FontStyles = Record<FontWeight, { fontFamily?: string; fontWeight?: '400' | '500' | '700' }>;
-
-/** Manrope would join the dashes of "rw-r--r--" into one. */
-export const NO_LIGATURES = ['no-common-ligatures', 'no-contextual'] as const;
+export type FontStyles = Record<
+  FontWeight,
+  { fontFamily?: string; fontWeight?: '400' | '500' | '700'; letterSpacing?: number }
+>;
 
 export const TYPEFACES = {
   spaceGrotesk: {
@@ -12,10 +12,11 @@ export const TYPEFACES = {
     medium: { fontFamily: 'SpaceGrotesk_500Medium' },
     bold: { fontFamily: 'SpaceGrotesk_700Bold' },
   },
+  // Any letter spacing turns off ligatures, which would join the dashes of "rw-r--r--".
   manrope: {
-    regular: { fontFamily: 'Manrope_400Regular' },
-    medium: { fontFamily: 'Manrope_500Medium' },
-    bold: { fontFamily: 'Manrope_700Bold' },
+    regular: { fontFamily: 'Manrope_400Regular', letterSpacing: 0.05 },
+    medium: { fontFamily: 'Manrope_500Medium', letterSpacing: 0.05 },
+    bold: { fontFamily: 'Manrope_700Bold', letterSpacing: 0.05 },
   },
   system: { regular: { fontWeight: '400' }, medium: { fontWeight: '500' }, bold: { fontWeight: '700' } },
 } satisfies Record<string, FontStyles>;

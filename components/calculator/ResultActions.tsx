@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { AfterFirstFrame } from '@/components/ui/Deferred';
 import { IconButton } from '@/components/ui/IconButton';
-import { estimateTextWidth } from '@/components/ui/text-width';
+import { estimateTextWidth } from '@/lib/text/text-width';
 import { MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '@/constants/tokens';
 import { useCalculatorSession, useSessionState } from '@/context/calculator-session';
 import { useLiveQuery } from '@/context/database';

@@ -2,7 +2,7 @@ import { arc, pie } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { estimateTextWidth, fitFontSize } from '@/components/ui/text-width';
+import { estimateTextWidth, fitFontSize } from '@/lib/text/text-width';
 import { SPACING } from '@/constants/tokens';
 import { useFormatter } from '@/context/preferences';
 import { useTheme } from '@/context/theme-context';

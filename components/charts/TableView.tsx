@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Icon } from '@/components/ui/Icon';
-import { estimateTextWidth } from '@/components/ui/text-width';
+import { estimateTextWidth } from '@/lib/text/text-width';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMeasuredWidth } from '@/components/ui/use-measured-width';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';

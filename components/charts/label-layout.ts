@@ -1,4 +1,4 @@
-import { estimateTextWidth } from '@/components/ui/text-width';
+import { estimateTextWidth } from '@/lib/text/text-width';
 
 export type PositionedLabel = { x: number; lineIndex: number };
 

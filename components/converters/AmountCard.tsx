@@ -5,7 +5,7 @@ import { MAX_INPUT_FONT_SCALE } from '@/components/form/input-styles';
 import { KeypadInput, type KeypadInputProps } from '@/components/keypad/KeypadInput';
 import { AppText } from '@/components/ui/AppText';
 import { useCardStyles } from '@/components/ui/Card';
-import { estimateTextWidth, fitFontSize } from '@/components/ui/text-width';
+import { estimateTextWidth, fitFontSize } from '@/lib/text/text-width';
 import { useMeasuredWidth } from '@/components/ui/use-measured-width';
 import { RADIUS, SPACING, TEXT_VARIANTS } from '@/constants/tokens';
 import { createStylesHook } from '@/context/theme-context';

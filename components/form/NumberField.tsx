@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
 import { KeypadInput, type KeypadInputProps } from '@/components/keypad/KeypadInput';
 import { AppText } from '@/components/ui/AppText';
-import { estimateTextWidth, fitFontSize } from '@/components/ui/text-width';
+import { estimateTextWidth, fitFontSize } from '@/lib/text/text-width';
 import { useMeasuredWidth } from '@/components/ui/use-measured-width';
 import { TEXT_VARIANTS } from '@/constants/tokens';
 import { FieldBox, FieldFrame, type FieldTexts } from './FieldFrame';

@@ -1,4 +1,3 @@
-import { NO_LIGATURES } from '@/constants/fonts';
 import { RADIUS, SPACING, TEXT_VARIANTS } from '@/constants/tokens';
 import { createStylesHook } from '@/context/theme-context';
 
@@ -13,7 +12,7 @@ export const useInputStyles = createStylesHook(({ colors, fonts }) => ({
     paddingVertical: 0,
     paddingHorizontal: 0,
     fontSize: TEXT_VARIANTS.title.size,
-    fontVariant: ['tabular-nums', ...NO_LIGATURES],
+    fontVariant: ['tabular-nums'],
     color: colors.text,
     // The box around the input shows the focus.
     outlineWidth: 0,

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { estimateTextWidth, fitFontSize } from '@/components/ui/text-width';
+import { estimateTextWidth, fitFontSize } from '@/lib/text/text-width';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/tokens';
 import { useServices } from '@/context/services';
 import { createStylesHook } from '@/context/theme-context';

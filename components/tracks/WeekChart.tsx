@@ -6,7 +6,7 @@ import { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { ChartCanvas, ChartText } from '@/components/charts/ChartCard';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { estimateTextWidth } from '@/components/ui/text-width';
+import { estimateTextWidth } from '@/lib/text/text-width';
 import { SPACING } from '@/constants/tokens';
 import { usePreferences } from '@/context/preferences';
 import { useTheme } from '@/context/theme-context';

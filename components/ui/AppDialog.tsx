@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { RADIUS, SPACING } from '@/constants/tokens';
-import { useBackPress } from '@/context/services';
 import { createStylesHook } from '@/context/theme-context';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -31,16 +30,17 @@ export function AppDialog(props: Props): ReactNode {
   const styles = useStyles();
   const theme = usePaperTheme();
   const keyboardHeight = useKeyboardHeight();
-  useBackPress(true, () => isDismissable && onCancel());
   return (
     <Overlay>
-      <Dialog
+      <Modal
         visible
         theme={theme}
         dismissable={isDismissable}
-        dismissableBackButton={false}
+        dismissableBackButton={isDismissable}
+        overlayAccessibilityLabel={t('close')}
         onDismiss={onCancel}
-        style={[styles.dialog, { marginBottom: keyboardHeight }]}
+        style={{ paddingBottom: keyboardHeight }}
+        contentContainerStyle={styles.dialog}
       >
         <ScrollView
           role="alertdialog"
@@ -72,7 +72,7 @@ export function AppDialog(props: Props): ReactNode {
             )}
           </View>
         </ScrollView>
-      </Dialog>
+      </Modal>
     </Overlay>
   );
 }
@@ -83,12 +83,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     width: '88%',
     maxWidth: 420,
     maxHeight: '90%',
-    marginHorizontal: 0,
     borderRadius: RADIUS.panel,
     backgroundColor: colors.card,
   },
   scrollView: { flexGrow: 0 },
-  content: { padding: 20, paddingTop: 0, gap: SPACING.md },
+  content: { padding: 20, gap: SPACING.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
   reversed: { flexDirection: 'row-reverse', flexWrap: 'wrap-reverse' },
   action: { flexGrow: 1, minHeight: 48, borderRadius: 14 },

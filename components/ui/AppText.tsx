@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '@/constants/app-theme';
-import { NO_LIGATURES } from '@/constants/fonts';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/tokens';
 import { createStylesHook, useTheme } from '@/context/theme-context';
 
@@ -28,10 +27,9 @@ const useStyles = createStylesHook(({ fonts }) => {
   const entries = Object.entries(TEXT_VARIANTS).map(([variant, { size, weight, ...metrics }]) => [
     variant,
     {
-      ...metrics,
       ...fonts[weight],
+      ...metrics,
       fontSize: size,
-      fontVariant: NO_LIGATURES,
       textTransform: variant === 'overline' ? 'uppercase' : 'none',
     },
   ]);

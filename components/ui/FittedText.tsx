@@ -3,7 +3,7 @@ import { PixelRatio, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/app-theme';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/tokens';
 import { AppText, getMaxFontScale } from './AppText';
-import { estimateTextWidth, fitFontSize } from './text-width';
+import { estimateTextWidth, fitFontSize } from '@/lib/text/text-width';
 import { useMeasuredWidth } from './use-measured-width';
 
 type Props = TextProps & { text: string; variant: TextVariant; color?: ColorName };

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { PixelRatio, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '@/constants/app-theme';
-import { NO_LIGATURES } from '@/constants/fonts';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/tokens';
 import { useTheme } from '@/context/theme-context';
 import type { TextSegment } from '@/lib/text/formatter';
 import { AppText, getMaxFontScale } from './AppText';
-import { estimateTextWidth, fitFontSize } from './text-width';
+import { estimateTextWidth, fitFontSize } from '@/lib/text/text-width';
 import { useMeasuredWidth } from './use-measured-width';
 
 type Props = TextProps & { segments: TextSegment[]; variant: TextVariant; color?: ColorName };
@@ -16,7 +15,7 @@ export const NO_VALUE_SEGMENTS: TextSegment[] = [{ text: '—', isUnit: false }]
 const MIN_FONT_SIZE = 14;
 const MIN_UNIT_FONT_SIZE = 12;
 const UNIT_SCALE = 0.52;
-const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums', ...NO_LIGATURES] };
+const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 
 /**
  * A large value with smaller units. It shrinks to fit on one line, then wraps; it is never cut off.

@@ -7,7 +7,7 @@ import { createFormatter } from '@/lib/text/formatter';
 import { formatCsvHeader, formatCsvRows } from './csv';
 import type { ExportedResult, ExportSource } from './export-source';
 import { createExportRow, EXPORT_COLUMNS, type ExportRow } from './export-table';
-import { createPdfRequest, formatPdfRows } from './pdf';
+import { createPdfRequest } from './pdf';
 
 export type ExportFormat = 'csv' | 'pdf';
 
@@ -33,11 +33,13 @@ export async function exportResults(options: ExportOptions): Promise<void> {
     );
   };
 
-  const chunks: string[] = [];
+  const csvChunks: string[] = [];
+  const pdfRows: ExportRow[] = [];
   let exportedCount = 0;
   await source.readBatches(async (results) => {
     const rows = results.map(createRow);
-    chunks.push(format === 'csv' ? formatCsvRows(rows, locale) : formatPdfRows(rows));
+    if (format === 'csv') csvChunks.push(formatCsvRows(rows, locale));
+    else pdfRows.push(...rows);
     exportedCount += rows.length;
     onProgress?.(exportedCount);
     await new Promise((resolve) => setTimeout(resolve, 0));
@@ -50,7 +52,7 @@ export async function exportResults(options: ExportOptions): Promise<void> {
   const fileName = `sumdeck-${source.name}-${today}-${getLocalTime(currentTime).replace(':', '')}.${format}`;
   const headers = EXPORT_COLUMNS.map((column) => i18n.t(`history:export.columns.${column}`));
   if (format === 'csv')
-    return services.shareCsv(fileName, formatCsvHeader(headers, locale) + chunks.join(''));
+    return services.shareCsv(fileName, formatCsvHeader(headers, locale) + csvChunks.join(''));
 
   const heading = {
     title: i18n.t('history:export.documentTitle'),
@@ -61,5 +63,5 @@ export async function exportResults(options: ExportOptions): Promise<void> {
     language: i18n.language,
     headers,
   };
-  return services.sharePdf(fileName, createPdfRequest(heading, chunks.join(''), regionCode));
+  return services.sharePdf(fileName, createPdfRequest(heading, pdfRows, regionCode));
 }

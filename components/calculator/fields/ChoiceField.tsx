@@ -5,7 +5,7 @@ import { FieldFrame } from '@/components/form/FieldFrame';
 import { SelectField } from '@/components/form/SelectField';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { estimateTextWidth } from '@/components/ui/text-width';
+import { estimateTextWidth } from '@/lib/text/text-width';
 import { useCalculatorSession } from '@/context/calculator-session';
 import { useFormatter } from '@/context/preferences';
 import { useTheme } from '@/context/theme-context';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { estimateTextWidth } from '@/components/ui/text-width';
+import { estimateTextWidth } from '@/lib/text/text-width';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/tokens';
 import { useSessionState } from '@/context/calculator-session';
 import { useFormatter } from '@/context/preferences';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Rect } from 'react-native-svg';
 import { ChartCanvas, ChartCard, ChartText } from '@/components/charts/ChartCard';
-import { estimateTextWidth, fitFontSize } from '@/components/ui/text-width';
+import { estimateTextWidth, fitFontSize } from '@/lib/text/text-width';
 import { useFormatter } from '@/context/preferences';
 import { useTheme } from '@/context/theme-context';
 import type { Pressure, PressureChart } from '@/lib/calculators/health/diagrams';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Rect } from 'react-native-svg';
 import { ChartCanvas, ChartCard, ChartText } from '@/components/charts/ChartCard';
 import { AppText } from '@/components/ui/AppText';
-import { estimateTextWidth } from '@/components/ui/text-width';
+import { estimateTextWidth } from '@/lib/text/text-width';
 import { useFormatter } from '@/context/preferences';
 import { useTheme } from '@/context/theme-context';
 import type { AspectRatioDiagram, PixelSize } from '@/lib/calculators/software/diagrams';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { AppText, getMaxFontScale } from '@/components/ui/AppText';
-import { estimateTextWidth, fitFontSize } from '@/components/ui/text-width';
+import { estimateTextWidth, fitFontSize } from '@/lib/text/text-width';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMeasuredWidth } from '@/components/ui/use-measured-width';
 import type { ColorName } from '@/constants/app-theme';
