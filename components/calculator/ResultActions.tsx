@@ -21,7 +21,7 @@ type Props = {
   getCopyText?: (evaluation: ValidEvaluation) => string;
 };
 
-/** The margins, paddings, icons and Copy button that share the line. Long labels drop the icons to stay on it. */
+/** The margins, paddings, icons and Copy button that share the line. Where both labels do not fit, Pin shows its icon only. */
 const WIDTH_AROUND_LABELS = 210;
 
 function ActionButtons({ getCopyText }: Props): ReactNode {
@@ -46,22 +46,22 @@ function ActionButtons({ getCopyText }: Props): ReactNode {
   if (status === 'missingRate') return <MissingRatePrompt />;
   const isDisabled = status !== 'ok';
   const pinLabel = t(isPinned ? 'actions.pinned' : 'actions.pin');
-  const pinIcon = isPinned ? 'checkmark' : 'pin-outline';
   const labelsWidth = estimateTextWidth(t('actions.save') + pinLabel) * TEXT_VARIANTS.strong.size * fontScale;
-  const hasIcons = labelsWidth + WIDTH_AROUND_LABELS <= width;
+  const fitsPinLabel = labelsWidth + WIDTH_AROUND_LABELS <= width;
   return (
     <View style={styles.actions}>
       <View style={styles.buttons}>
         <Button
           variant="gradientPrimary"
-          icon={hasIcons ? 'bookmark-outline' : undefined}
+          icon="bookmark-outline"
           label={t('actions.save')}
           disabled={isDisabled}
           onPress={saveCurrentResult}
         />
         <Button
           variant="gradientSecondary"
-          icon={hasIcons ? pinIcon : undefined}
+          icon={isPinned ? 'checkmark' : 'pin-outline'}
+          text={fitsPinLabel ? pinLabel : ''}
           label={pinLabel}
           disabled={isDisabled}
           onPress={pinCurrentResult}

@@ -19,6 +19,7 @@ import { AmountCard } from './AmountCard';
 import { ConverterPanels, ConverterResult } from './ConverterPanels';
 import { RateDetails } from './RateDetails';
 import { SavedRateNotice } from './SavedRateNotice';
+import { useIsShortScreen } from './use-is-short-screen';
 
 type Side = 'fromCurrency' | 'toCurrency';
 
@@ -28,6 +29,7 @@ function CurrencyAmountField({ picker }: { picker: ReactNode }): ReactNode {
   const { value, setValue, texts } = useInputField({ path: 'amount', input: currencyAmountInput });
   const { label, echo, error } = texts;
   // The keypad would hide the prompt to add the rate.
+  const isShortScreen = useIsShortScreen();
   const isRateMissing = useSessionState((state) => state.evaluation.status === 'missingRate');
   return (
     <AmountCard
@@ -35,7 +37,7 @@ function CurrencyAmountField({ picker }: { picker: ReactNode }): ReactNode {
       echo={echo}
       error={error}
       picker={picker}
-      autoFocus={!isRateMissing}
+      autoFocus={!isRateMissing && !isShortScreen}
       value={getFieldText(value)}
       onChangeText={setValue}
     />

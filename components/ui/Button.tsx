@@ -24,7 +24,7 @@ type Props = Omit<TouchableProps, 'children'> & {
   variant?: ButtonVariant;
   icon?: IconName;
   trailingIcon?: IconName;
-  /** The visible text, when it is shorter than `label`. */
+  /** The visible text, when it is shorter than `label`; '' shows the icon alone. */
   text?: string;
 };
 
@@ -34,9 +34,11 @@ export function Button({ variant = 'primary', icon, trailingIcon, text, style, .
   return (
     <Touchable {...props} style={[styles.button, styles[variant], style]}>
       {icon && <Icon name={icon} size={17} color={color} />}
-      <AppText variant="strong" color={color} style={styles.label}>
-        {text ?? props.label}
-      </AppText>
+      {text !== '' && (
+        <AppText variant="strong" color={color} style={styles.label}>
+          {text ?? props.label}
+        </AppText>
+      )}
       {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
     </Touchable>
   );

@@ -86,3 +86,20 @@ describe('translate', () => {
     expect([translate('inputs.startDate'), translate('inputs.amount')]).toEqual(['From', 'Amount']);
   });
 });
+
+describe('language conventions', () => {
+  const createLocalFormatter = async (language, locale) =>
+    createFormatter({ i18n: await createI18n(language, locale), locale, currencyCode: 'USD' });
+
+  it('attaches a Japanese counter to its number', async () => {
+    const { formatText } = await createLocalFormatter('ja', 'ja-JP');
+    expect(formatText({ type: 'number', value: '30', unitLabel: 'yearsOfAge' })).toBe('30歳');
+  });
+
+  it('separates decimal-comma numbers with a semicolon', async () => {
+    const { formatText } = await createLocalFormatter('de', 'de-DE');
+    expect(formatText({ type: 'text', value: 'x = 1.5, x = 2', hasDecimalPoints: true })).toBe(
+      'x = 1,5; x = 2',
+    );
+  });
+});

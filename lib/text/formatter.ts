@@ -7,7 +7,7 @@ import {
   getMoneyPrecision,
   localizeDecimalSeparator,
 } from '@/lib/numbers/format-number';
-import { NO_BREAK_SPACE } from '@/lib/numbers/number-symbols';
+import { getNumberSymbols, NO_BREAK_SPACE } from '@/lib/numbers/number-symbols';
 import type {
   DisplayText,
   DurationOutput,
@@ -43,6 +43,17 @@ type FormatterOptions = {
 const cachedTextsByI18n = new WeakMap<I18n, Map<string, string>>();
 
 const createValueSegment = (text: string): TextSegment => ({ text, isUnit: false });
+
+/** Japanese writes its counters and units directly after the number. */
+function createUnitSegment(unitText: string, space: string): TextSegment {
+  return { text: /^[\u3040-\u9FFF]/.test(unitText) ? unitText : space + unitText, isUnit: true };
+}
+
+/** In a decimal-comma locale, a semicolon takes over as the separator: "x = 1,5; x = 2". */
+function localizeNumberList(text: string, locale: string): string {
+  const usesDecimalComma = getNumberSymbols(locale).decimalSeparator === ',';
+  return localizeDecimalSeparator(usesDecimalComma ? text.replaceAll(', ', '; ') : text, locale);
+}
 
 /** "6%" is written without a space in these languages, and "30°" in all. */
 const LANGUAGES_WITHOUT_PERCENT_SPACE = ['en', 'it', 'ja', 'pt'];
@@ -87,7 +98,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
     const isAttached =
       ATTACHED_SYMBOL_PATTERN.test(symbol) ||
       (output.unit === 'percent' && LANGUAGES_WITHOUT_PERCENT_SPACE.includes(i18n.language));
-    return [value, isAttached ? createValueSegment(symbol) : { text: NO_BREAK_SPACE + symbol, isUnit: true }];
+    return [value, isAttached ? createValueSegment(symbol) : createUnitSegment(symbol, NO_BREAK_SPACE)];
   }
 
   function formatDurationSegments({ value, format, isSigned }: DurationOutput): TextSegment[] {
@@ -120,7 +131,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
       case 'text':
         return [
           createValueSegment(
-            output.hasDecimalPoints ? localizeDecimalSeparator(output.value, locale) : output.value,
+            output.hasDecimalPoints ? localizeNumberList(output.value, locale) : output.value,
           ),
         ];
       case 'verdict':
@@ -145,7 +156,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
     if (text.unitLabel === undefined) return segments;
     const count = Math.abs(Number(text.value));
     const label = formatMessage(`unitLabels.${text.unitLabel}`, Number.isFinite(count) ? { count } : {});
-    return [...segments, { text: ` ${label}`, isUnit: true }];
+    return [...segments, createUnitSegment(label, ' ')];
   }
 
   function formatText(text: DisplayText): string {

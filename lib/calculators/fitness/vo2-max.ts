@@ -53,7 +53,7 @@ const inputs = {
     },
   }),
   sex: defineSexInput('male'),
-  age: defineIntegerInput({ min: ADULT_AGE, max: 90, example: 30, unitLabel: 'years' }),
+  age: defineIntegerInput({ min: ADULT_AGE, max: 90, example: 30, unitLabel: 'yearsOfAge' }),
 };
 
 function estimateUptake({ method, sex, age }: ParsedValues<typeof inputs>): Decimal {

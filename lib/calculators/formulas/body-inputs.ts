@@ -47,6 +47,6 @@ export const adultAgeInput = defineIntegerInput({
   min: ADULT_AGE,
   max: 100,
   example: 30,
-  unitLabel: 'years',
+  unitLabel: 'yearsOfAge',
   belowMinErrorKey: 'adultsOnly',
 });

@@ -41,7 +41,7 @@ export const bodyMassIndex = defineCalculator({
       example: 1.75,
       usUnit: 'foot',
     }),
-    age: defineOptionalInput(defineIntegerInput({ min: 5, max: 120, unitLabel: 'years' })),
+    age: defineOptionalInput(defineIntegerInput({ min: 5, max: 120, unitLabel: 'yearsOfAge' })),
   },
   compute({ weight, height, age = ADULT_AGE }, { getUnit }) {
     const bmi = calculateBodyMassIndex(weight, height);

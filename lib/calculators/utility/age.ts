@@ -56,7 +56,7 @@ export const age = defineCalculator({
     return {
       primaryKey: 'years',
       outputs: {
-        years: createIntegerOutput(period.years, { unitLabel: 'years' }),
+        years: createIntegerOutput(period.years, { unitLabel: 'yearsOfAge' }),
         months: createIntegerOutput(period.months),
         days: createIntegerOutput(period.days),
         totalDays: createIntegerOutput(countDays(birthDate, referenceDate)),
