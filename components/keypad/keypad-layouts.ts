@@ -32,7 +32,7 @@ function createCharacterKeys(characters: string): KeypadKey[] {
 
 const OPERATOR = { isTinted: true, isOperator: true };
 
-export const KEYS = {
+export const FUNCTION_KEYS = {
   backspace: {
     action: { type: 'backspace' },
     icon: 'backspace-outline',
@@ -60,28 +60,34 @@ export function createDecimalKey(decimalSeparator: string): KeypadKey {
 
 export const getNumberLayout = memoize((decimalSeparator: string): KeypadLayout => ({
   rows: [
-    [...createCharacterKeys('789'), KEYS.divide, KEYS.backspace],
-    [...createCharacterKeys('456'), KEYS.times, KEYS.clear],
-    [...createCharacterKeys('123'), KEYS.minus, KEYS.parenthesis],
-    [KEYS.hide, createCharacterKey('0'), createDecimalKey(decimalSeparator), KEYS.plus, KEYS.next],
+    [...createCharacterKeys('789'), FUNCTION_KEYS.divide, FUNCTION_KEYS.backspace],
+    [...createCharacterKeys('456'), FUNCTION_KEYS.times, FUNCTION_KEYS.clear],
+    [...createCharacterKeys('123'), FUNCTION_KEYS.minus, FUNCTION_KEYS.parenthesis],
+    [
+      FUNCTION_KEYS.hide,
+      createCharacterKey('0'),
+      createDecimalKey(decimalSeparator),
+      FUNCTION_KEYS.plus,
+      FUNCTION_KEYS.next,
+    ],
   ],
 }));
 
 /** For the boxes of a time or a duration. */
 export const DIGIT_LAYOUT: KeypadLayout = {
   rows: [
-    [...createCharacterKeys('789'), KEYS.backspace],
-    [...createCharacterKeys('456'), KEYS.clear],
-    [...createCharacterKeys('123'), KEYS.hide],
-    [createCharacterKey('0'), KEYS.next],
+    [...createCharacterKeys('789'), FUNCTION_KEYS.backspace],
+    [...createCharacterKeys('456'), FUNCTION_KEYS.clear],
+    [...createCharacterKeys('123'), FUNCTION_KEYS.hide],
+    [createCharacterKey('0'), FUNCTION_KEYS.next],
   ],
 };
 
 export const IPV4_LAYOUT: KeypadLayout = {
   rows: [
-    [...createCharacterKeys('789'), KEYS.backspace],
-    [...createCharacterKeys('456'), KEYS.clear],
+    [...createCharacterKeys('789'), FUNCTION_KEYS.backspace],
+    [...createCharacterKeys('456'), FUNCTION_KEYS.clear],
     [...createCharacterKeys('123'), createCharacterKey('/', { isTinted: true })],
-    [KEYS.hide, ...createCharacterKeys('0.'), KEYS.next],
+    [FUNCTION_KEYS.hide, ...createCharacterKeys('0.'), FUNCTION_KEYS.next],
   ],
 };

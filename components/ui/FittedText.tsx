@@ -21,7 +21,7 @@ export function FittedText({ text, variant, style, ...props }: Props): ReactNode
   // Japanese may break between any two characters, so only short runs are kept on one line.
   const words = text.split(/[ -]|(?<=[\u2E80-\uFFEF]{8})/);
   const wordWidth = Math.max(...words.map(estimateTextWidth)) * fontScale;
-  const fontSize = fitFontSize(wordWidth, width, MIN_FONT_SIZE, size);
+  const fontSize = fitFontSize(wordWidth, width, MIN_FONT_SIZE / fontScale, size);
   const fittedStyle = fontSize < size && { fontSize, lineHeight: Math.ceil((fontSize * lineHeight) / size) };
   return (
     <AppText {...props} variant={variant} onLayout={handleLayout} style={[style, fittedStyle]}>

@@ -36,20 +36,20 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} size={38} /> : leading}
       <View style={styles.texts}>
-        <AppText variant="strong" color={titleColor}>
+        <AppText variant="strong" color={titleColor} style={styles.title}>
           {title}
         </AppText>
+        {value ? (
+          <AppText color="secondaryText" style={styles.value}>
+            {value}
+          </AppText>
+        ) : null}
         {subtitle ? (
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" style={styles.subtitle}>
             {subtitle}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText color="secondaryText" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -64,6 +64,9 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 52, paddingVertical: 10 },
-  texts: { flex: 1 },
-  value: { maxWidth: '42%', textAlign: 'right' },
+  // A value that does not fit beside the title moves under it.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
+  subtitle: { width: '100%' },
 });

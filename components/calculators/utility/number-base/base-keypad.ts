@@ -1,7 +1,7 @@
 import {
   createCharacterKey,
   createDecimalKey,
-  KEYS,
+  FUNCTION_KEYS,
   type KeypadKey,
   type KeypadLayout,
 } from '@/components/keypad/keypad-layouts';
@@ -21,16 +21,16 @@ function createDigitKeys(digits: string, base: number): KeypadKey[] {
 export const getBaseLayout = memoize((base: number) =>
   memoize((decimalSeparator: string): KeypadLayout => ({
     rows: [
-      [...createDigitKeys('AB789', base), KEYS.backspace],
-      [...createDigitKeys('CD456', base), KEYS.clear],
-      [...createDigitKeys('EF123', base), KEYS.parenthesis],
+      [...createDigitKeys('AB789', base), FUNCTION_KEYS.backspace],
+      [...createDigitKeys('CD456', base), FUNCTION_KEYS.clear],
+      [...createDigitKeys('EF123', base), FUNCTION_KEYS.parenthesis],
       [
-        KEYS.hide,
-        KEYS.minus,
+        FUNCTION_KEYS.hide,
+        FUNCTION_KEYS.minus,
         createCharacterKey('00'),
         createCharacterKey('0'),
         createDecimalKey(decimalSeparator),
-        KEYS.next,
+        FUNCTION_KEYS.next,
       ],
     ],
   })),
