@@ -4,7 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { ServicesContext } from '@/context/services';
 import type { DeviceServices } from '@/lib/device/device-services';
 import { preloadStartupData } from './shell/preload-startup-data';
-import { Deferred } from './ui/Deferred';
+import { InBackground } from './ui/Deferred';
 
 function Router(): ReactNode {
   return <ExpoRoot context={require.context('../app', true, /\.tsx$/)} />;
@@ -21,9 +21,9 @@ export function createAppRoot(services: DeviceServices): ComponentType {
     return (
       <ServicesContext value={services}>
         {/* A background render yields between steps, which lets the preload's queries go on. */}
-        <Deferred>
+        <InBackground>
           <Router />
-        </Deferred>
+        </InBackground>
       </ServicesContext>
     );
   };

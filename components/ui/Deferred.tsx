@@ -11,14 +11,26 @@ export function AfterFirstFrame({
   children: ReactNode;
 }): ReactNode {
   const [isMounted, setIsMounted] = useState(false);
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- the second render is the purpose
-  useEffect(() => setIsMounted(true), []);
+  // Without the timer, React would apply this update in the tap's own frame.
+  useEffect(() => {
+    const timer = setTimeout(setIsMounted, 0, true);
+    return () => clearTimeout(timer);
+  }, []);
   return isMounted ? children : fallback;
 }
 
-/** Mounts its children in the background, where any other update interrupts them. */
-export function Deferred({ children }: { children: ReactNode }): ReactNode {
+/** Mounts its children in a background render, which yields to any other update. */
+export function InBackground({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(true, false) ? children : null;
+}
+
+/** Mounts its children in the background once the screen's controls have been mounted. */
+export function Deferred({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <AfterFirstFrame>
+      <InBackground>{children}</InBackground>
+    </AfterFirstFrame>
+  );
 }
 
 /** Returns the first `initialCount` items at once, and the others after a background render. */

@@ -46,7 +46,7 @@ export async function createTestStorage(fileContent?: Uint8Array): Promise<TestS
   return {
     connection,
     openConnection: async () => connection,
-    createId: () => `id-${++idCount}`,
+    createId: () => `test-id-${++idCount}`,
     getCurrentTime: () => currentTime,
     failStatements: (pattern) => void (failurePattern = pattern),
     setCurrentTime: (isoDateTime) => void (currentTime = new Date(isoDateTime)),
