@@ -20,7 +20,10 @@ async function typeText(label: string | RegExp, text: string): Promise<void> {
   await waitForIdle();
 }
 
-/** Opens `url` at 23:58 with one water track, "id-1", that has 2,000 mL on each of the last `dayCount` days. */
+/**
+ * Opens `url` at 23:58 with one water track that has 2,000 mL on each of the last `dayCount` days.
+ * `[id]` in `url` is replaced with the ID of that track.
+ */
 async function renderWaterTrack(url: string, dayCount = 1): Promise<TestStorage> {
   const { database, storage } = await openTestDatabase();
   const settings = createTemplateSettings({ id: 'water', measurementSystem: 'metric' }, 'USD');
@@ -29,7 +32,7 @@ async function renderWaterTrack(url: string, dayCount = 1): Promise<TestStorage>
     await database.mutate(setEntry, { trackId, date: addDays(TODAY, -offset), value: 2000 });
   }
   storage.setCurrentTime(`${TODAY}T23:58:00`);
-  await renderApp(url, storage);
+  await renderApp(url.replace('[id]', trackId), storage);
   return storage;
 }
 
@@ -68,7 +71,7 @@ describe('track entries', () => {
   });
 
   it('shows the streak of ten years of entries without rendering them all', async () => {
-    await renderWaterTrack('/track/id-1', 3650);
+    await renderWaterTrack('/track/[id]', 3650);
     expect(screen.getByLabelText('Best streak, 3,650 days')).toBeOnTheScreen();
     expect(screen.getAllByTestId('entry-row').length).toBeLessThanOrEqual(50);
   });
@@ -77,7 +80,7 @@ describe('track entries', () => {
 describe('a storage failure', () => {
   it.each([
     ['a new track', '/track/new?templateId=sleep', 'Create track'],
-    ['an edited track', '/track/id-1/edit', 'Save'],
+    ['an edited track', '/track/[id]/edit', 'Save'],
   ])('keeps the typed name of %s', async (_title, url, buttonName) => {
     const storage = await renderWaterTrack(url);
     await typeText('Name', 'Tea');
@@ -99,9 +102,9 @@ describe('a storage failure', () => {
 
   it.each([
     ['a quick-add', '/tracks', ['Water, +250 mL']],
-    ['deleting an entry', '/track/id-1', [/^Today, 2,000/, 'Delete entry']],
-    ['archiving', '/track/id-1/edit', [/^Archive/]],
-    ['deleting a track', '/track/id-1/edit', ['Delete track', 'Delete']],
+    ['deleting an entry', '/track/[id]', [/^Today, 2,000/, 'Delete entry']],
+    ['archiving', '/track/[id]/edit', [/^Archive/]],
+    ['deleting a track', '/track/[id]/edit', ['Delete track', 'Delete']],
   ])('is shown for %s, which changes no data', async (_title, url, buttonNames) => {
     const storage = await renderWaterTrack(url);
     const expected = await storage.dumpTables();
@@ -112,7 +115,7 @@ describe('a storage failure', () => {
   });
 
   it('keeps the offer of a linked calculator open', async () => {
-    const storage = await renderWaterTrack('/calculator/hydration?trackId=id-1');
+    const storage = await renderWaterTrack('/calculator/hydration?trackId=[id]');
     await pressButton('Save');
     storage.failStatements(/COMMIT/);
     await pressButton('Log');
