@@ -41,6 +41,34 @@ describe('period screen', () => {
   });
 });
 
+describe('closing a period sheet', () => {
+  it('keeps a typed typical length after Keep editing', async () => {
+    await renderPeriodScreen(['2026-06-01']);
+    await pressButton(/^Typical cycle length/);
+    fireEvent.changeText(screen.getByLabelText(LENGTH_LABEL), '31');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText(LENGTH_LABEL)).toHaveDisplayValue('31');
+  });
+
+  it('keeps a changed date after Keep editing', async () => {
+    await renderPeriodScreen(['2026-06-01']);
+    await pressButton(/^Jun 1, 2026/);
+    await pressButton(/^Start date/);
+    await pressButton('Today');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Start date, Jun 15, 2026')).toBeOnTheScreen();
+  });
+
+  it('does not ask when nothing changed', async () => {
+    await renderPeriodScreen(['2026-06-01']);
+    await pressButton(/^Jun 1, 2026/);
+    await pressButton('Close');
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+});
+
 describe('a storage failure', () => {
   it('keeps the answers of the first-use form', async () => {
     const { storage } = await renderPeriodScreen([]);

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormSheet } from '@/components/form/FormSheet';
 import { KeypadHost } from '@/components/keypad/KeypadHost';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
 import { useMutationRunner } from '@/context/database';
 import { useFormatter } from '@/context/preferences';
 import { setTypicalCycleLength } from '@/lib/database/period-logs';
@@ -15,14 +16,16 @@ import { usePeriodContext } from './use-period-context';
 
 type Props = { typicalCycleLength: number };
 
-function CycleLengthForm({ typicalCycleLength, onSaved }: Props & { onSaved: () => void }): ReactNode {
+type FormProps = { control: Control<{ text: string }>; onSaved: () => void };
+
+function CycleLengthForm({ control, onSaved }: FormProps): ReactNode {
   const { t } = useTranslation();
   const context = usePeriodContext();
   const runMutation = useMutationRunner();
-  const [text, setText] = useState(String(typicalCycleLength));
+  const { field } = useController({ control, name: 'text' });
 
   async function saveLength(): Promise<void> {
-    const parsed = parseCycleLength(text, context.locale);
+    const parsed = parseCycleLength(field.value, context.locale);
     if (!parsed.isValid) return;
     const outcome = await runMutation(setTypicalCycleLength, { typicalCycleLength: parsed.value, context });
     if (outcome.isSuccess) onSaved();
@@ -31,10 +34,24 @@ function CycleLengthForm({ typicalCycleLength, onSaved }: Props & { onSaved: () 
   return (
     <>
       <KeypadHost isInline>
-        <CycleLengthField autoFocus value={text} onChangeText={setText} />
+        <CycleLengthField autoFocus value={field.value} onChangeText={field.onChange} />
       </KeypadHost>
       <Button label={t('save')} onPress={saveLength} />
     </>
+  );
+}
+
+function CycleLengthSheet({ typicalCycleLength, onClose }: Props & { onClose: () => void }): ReactNode {
+  const { translate } = useFormatter();
+  const form = useForm({ defaultValues: { text: String(typicalCycleLength) } });
+  return (
+    <FormSheet
+      title={translate('name')}
+      hasChanges={() => form.getFieldState('text').isDirty}
+      onClose={onClose}
+    >
+      <CycleLengthForm control={form.control} onSaved={onClose} />
+    </FormSheet>
   );
 }
 
@@ -43,7 +60,6 @@ export function CycleLengthRow({ typicalCycleLength }: Props): ReactNode {
   const { t } = useTranslation('period');
   const { translate, formatText } = useFormatter();
   const [isEditing, setIsEditing] = useState(false);
-  const closeEditor = (): void => setIsEditing(false);
   return (
     <>
       <ListCard>
@@ -55,9 +71,7 @@ export function CycleLengthRow({ typicalCycleLength }: Props): ReactNode {
         />
       </ListCard>
       {isEditing && (
-        <Sheet title={translate('name')} onClose={closeEditor}>
-          <CycleLengthForm typicalCycleLength={typicalCycleLength} onSaved={closeEditor} />
-        </Sheet>
+        <CycleLengthSheet typicalCycleLength={typicalCycleLength} onClose={() => setIsEditing(false)} />
       )}
     </>
   );

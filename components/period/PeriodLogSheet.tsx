@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useController, useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateSelectField } from '@/components/form/DateSelectField';
+import { FormSheet } from '@/components/form/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/tokens';
 import { useMutationRunner } from '@/context/database';
 import { useFormatter } from '@/context/preferences';
@@ -16,9 +16,16 @@ import type { PeriodLog } from '@/lib/period/forecast';
 import { findLogError, type PeriodHistory, type PeriodLogDraft } from '@/lib/period/period-history';
 import { usePeriodContext } from './use-period-context';
 
+type LogFormValues = { startDate: string; endDate: string };
+
 type Props = { history: PeriodHistory; initialLog: PeriodLogDraft; onClose: () => void };
 
-function PeriodLogForm({ history, initialLog, onClose }: Props): ReactNode {
+function PeriodLogForm({
+  history,
+  initialLog,
+  form,
+  onClose,
+}: Props & { form: UseFormReturn<LogFormValues> }): ReactNode {
   const { id } = initialLog;
   const { typicalCycleLength } = history;
   const { t } = useTranslation(['period', 'common']);
@@ -26,9 +33,7 @@ function PeriodLogForm({ history, initialLog, onClose }: Props): ReactNode {
   const { playHaptic } = useServices();
   const context = usePeriodContext();
   const runMutation = useMutationRunner();
-  const { control, handleSubmit } = useForm({
-    defaultValues: { startDate: initialLog.startDate, endDate: initialLog.endDate ?? '' },
-  });
+  const { control, handleSubmit } = form;
   const startDate = useController({ control, name: 'startDate' }).field;
   const endDate = useController({ control, name: 'endDate' }).field;
   const { isSubmitting } = useFormState({ control });
@@ -93,10 +98,14 @@ function PeriodLogForm({ history, initialLog, onClose }: Props): ReactNode {
 
 export function PeriodLogSheet(props: Props): ReactNode {
   const { t } = useTranslation('period');
+  const { id, startDate, endDate = '' } = props.initialLog;
+  const form = useForm<LogFormValues>({ defaultValues: { startDate, endDate } });
+  const hasChanges = (): boolean =>
+    form.getFieldState('startDate').isDirty || form.getFieldState('endDate').isDirty;
   return (
-    <Sheet title={t(props.initialLog.id ? 'log.editTitle' : 'log.add')} onClose={props.onClose}>
-      <PeriodLogForm {...props} />
-    </Sheet>
+    <FormSheet title={t(id ? 'log.editTitle' : 'log.add')} hasChanges={hasChanges} onClose={props.onClose}>
+      <PeriodLogForm {...props} form={form} />
+    </FormSheet>
   );
 }
 

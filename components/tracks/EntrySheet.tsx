@@ -1,13 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController, useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
 import { KeypadHost } from '@/components/keypad/KeypadHost';
-import { AppDialog } from '@/components/ui/AppDialog';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/tokens';
 import { useLiveQuery } from '@/context/database';
 import { useFormatter } from '@/context/preferences';
@@ -93,37 +92,19 @@ function EntryForm({
 
 /** The entry goes to the date that the sheet shows, even if midnight passes while it is open. */
 export function EntrySheet({ track, target, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const { locale } = useFormatter();
   const { name } = useTrackTexts(track);
   const form = useForm<EntryFormValues>({
     defaultValues: { date: target.date, text: formatValueField(target.value, locale) },
   });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   // The previous entry's Undo would lie over the keypad.
   useEffect(hideSnackbar, []);
 
-  function requestClose(): void {
-    if (form.getFieldState('text').isDirty) setIsConfirmingDiscard(true);
-    else onClose();
-  }
-
-  // A swipe has already closed the sheet, so the question replaces it and "Keep editing" mounts it again.
-  if (isConfirmingDiscard) {
-    return (
-      <AppDialog
-        title={t('discard.title')}
-        cancelLabel={t('discard.keepEditing')}
-        confirm={{ label: t('discard.confirm'), isDestructive: true, onPress: onClose }}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    );
-  }
   return (
-    <Sheet title={name} onClose={requestClose}>
+    <FormSheet title={name} hasChanges={() => form.getFieldState('text').isDirty} onClose={onClose}>
       <EntryForm track={track} target={target} form={form} onClose={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
